@@ -1,0 +1,24 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface PushPayload {
+  type: 'task_assigned' | 'task_updated' | 'task_cancelled';
+  taskId: string;
+}
+
+/** What the push transport needs from the signed-in worker's session. */
+export interface PushRegistration {
+  getToken(): Promise<string>;
+  /** Records this device in the worker's pushDeviceIds. */
+  recordDevice(): Promise<void>;
+  /** Fetches the task list and sends queued work. Never rejects. */
+  synchronize(): Promise<void>;
+}
+
+export interface PushService {
+  /** Starts delivery for the signed-in worker. */
+  register(registration: PushRegistration): Promise<void>;
+  unregister(): Promise<void>;
+  onMessage(handler: (payload: PushPayload) => void): Unsubscribe;
+  /** Reports taps on notifications, including the one that launched the app. */
+  onOpen(handler: (payload: PushPayload) => void): Unsubscribe;
+}

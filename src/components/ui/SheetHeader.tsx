@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="small" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        variant="filled"
+        label={t('close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+}));

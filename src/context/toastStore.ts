@@ -1,0 +1,67 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+import { AccessibilityInfo } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const MAX_TOAST_COUNT = 3;
+
+export interface ToastOptions {
+  message: string;
+  icon?: MaterialDesignIconsIconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Toast extends ToastOptions {
+  id: number;
+}
+
+interface Outlet {
+  id: string;
+  isModal: boolean;
+}
+
+export interface ToastState {
+  toasts: Toast[];
+  outlets: Outlet[];
+  /** A toast with the same message is replaced. */
+  showToast: (options: ToastOptions) => void;
+  dismissToast: (toastId: number) => void;
+  /** Returns the function that removes the outlet. */
+  registerOutlet: (outlet: Outlet) => () => void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+/** A native modal covers every screen, so the newest modal outlet takes precedence. */
+export function getActiveOutletId({ outlets }: ToastState): string | undefined {
+  const modalOutlets = outlets.filter(outlet => outlet.isModal);
+  return (modalOutlets.at(-1) ?? outlets.at(-1))?.id;
+}
+
+export function createToastStore(): ToastStore {
+  let nextToastId = 0;
+  return createStore<ToastState>(setState => ({
+    toasts: [],
+    outlets: [],
+    showToast(options) {
+      AccessibilityInfo.announceForAccessibility(options.message);
+      setState(({ toasts }) => ({
+        toasts: [
+          ...toasts.filter(toast => toast.message !== options.message),
+          { ...options, id: nextToastId++ },
+        ].slice(-MAX_TOAST_COUNT),
+      }));
+    },
+    dismissToast(toastId) {
+      setState(({ toasts }) => ({
+        toasts: toasts.filter(toast => toast.id !== toastId),
+      }));
+    },
+    registerOutlet(outlet) {
+      setState(({ outlets }) => ({ outlets: [...outlets, outlet] }));
+      return () =>
+        setState(({ outlets }) => ({
+          outlets: outlets.filter(other => other !== outlet),
+        }));
+    },
+  }));
+}

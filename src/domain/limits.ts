@@ -1,0 +1,3 @@
+export const MAX_PHOTOS_PER_KIND = 30;
+export const MAX_REPORT_PHOTOS = 5;
+export const MAX_REPORT_DESCRIPTION_LENGTH = 2000;

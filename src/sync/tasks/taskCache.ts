@@ -1,0 +1,164 @@
+import type { QueryClient } from '@tanstack/query-core';
+import { createStore } from 'zustand/vanilla';
+import type { Task } from '../../api/generated';
+import type { WorkerApi } from '../../api/workerApi';
+import type { CrashReportService } from '../../services/CrashReportService';
+import { coalesceCalls } from '../concurrency';
+import { createErrorHandler } from '../errorReporting';
+import type { ServerClock } from '../serverClock';
+import type { ReadonlyStore, StoredRecord } from '../storage/recordStorage';
+import { createStoredTaskList, type StoredTaskList } from './storedTaskList';
+import {
+  getTaskChanges,
+  type RemovalReason,
+  type TaskChange,
+} from './taskChanges';
+import { fetchTaskList, type TaskList } from './taskList';
+
+const LIST_QUERY_KEY = ['taskList'];
+
+/** Must give the same result when the task already contains the change. */
+export type TaskUpdate = (task: Task) => Task;
+
+export interface TaskCacheState {
+  isLoaded: boolean;
+  tasksById: ReadonlyMap<string, Task>;
+  /** Tasks that left the list while the app was running. */
+  removedTaskIds: ReadonlySet<string>;
+  /** The server time of the last successful fetch. */
+  syncedAt: number | null;
+}
+
+/** The worker's tasks as the server last confirmed them. */
+export interface TaskCache extends ReadonlyStore<TaskCacheState> {
+  findTask(taskId: string): Task | undefined;
+  /** For a task that is not in the list. */
+  getRemovalReason(taskId: string): RemovalReason;
+  /** Resolves after a fetch that started after this call. */
+  refreshList(): Promise<void>;
+  /** Applies the answer to an action, until a later fetch includes it. */
+  applyConfirmation(taskId: string, update: TaskUpdate): Promise<void>;
+  /** Ignores the fetches and confirmations that are still running. */
+  stop(): void;
+}
+
+interface TaskCacheOptions {
+  api: WorkerApi;
+  queryClient: QueryClient;
+  /** Already loaded. */
+  record: StoredRecord<StoredTaskList>;
+  clock: ServerClock;
+  crashReports: CrashReportService;
+  /** Not called for the first list. Must not reject. */
+  onChanges: (changes: TaskChange[]) => Promise<void>;
+}
+
+export function createTaskCache({
+  api,
+  queryClient,
+  record,
+  clock,
+  crashReports,
+  onChanges,
+}: TaskCacheOptions): TaskCache {
+  const stored = record.getState();
+  let list: TaskList | undefined = stored.list ?? undefined;
+  let omittedTaskIds = stored.omittedTaskIds;
+  // Confirmations that arrived after the fetch of `list` started. That fetch may predate them.
+  let confirmations: { taskId: string; update: TaskUpdate }[] = [];
+  let isStopped = false;
+
+  function getConfirmedTasks(): Map<string, Task> {
+    const tasksById = new Map(list?.tasks.map(task => [task.id, task]));
+    for (const { taskId, update } of confirmations) {
+      const task = tasksById.get(taskId);
+      if (task) {
+        tasksById.set(taskId, update(task));
+      }
+    }
+    return tasksById;
+  }
+
+  const store = createStore<TaskCacheState>(() => ({
+    isLoaded: list !== undefined,
+    tasksById: getConfirmedTasks(),
+    removedTaskIds: new Set(),
+    syncedAt: stored.syncedAt,
+  }));
+
+  // The server can send the list again, so a failed write is only reported.
+  const saveList = coalesceCalls(() =>
+    record
+      .update(current => {
+        if (isStopped || !list) {
+          return current;
+        }
+        const { tasksById, syncedAt } = store.getState();
+        const cursor = confirmations.length === 0 ? list.cursor : null;
+        return createStoredTaskList(
+          { ...list, cursor, tasks: [...tasksById.values()] },
+          syncedAt,
+        );
+      })
+      .catch(createErrorHandler(crashReports, 'save_task_list')),
+  );
+
+  async function fetchList(): Promise<void> {
+    const previous = list;
+    const includedCount = confirmations.length;
+    const fetched = await queryClient.fetchQuery({
+      queryKey: LIST_QUERY_KEY,
+      queryFn: () => fetchTaskList(api, crashReports, previous),
+    });
+    if (isStopped) {
+      return;
+    }
+    // The query cache's copy keeps the identity of unchanged tasks.
+    list = queryClient.getQueryData<TaskList>(LIST_QUERY_KEY) ?? fetched;
+    confirmations = confirmations.slice(includedCount);
+    const changes = (previous ? getTaskChanges(previous, list) : []).filter(
+      ({ task }) => !omittedTaskIds.includes(task.id),
+    );
+    omittedTaskIds = [];
+
+    const tasksById = getConfirmedTasks();
+    const candidateIds = [
+      ...store.getState().removedTaskIds,
+      ...changes.map(({ task }) => task.id),
+    ];
+    store.setState({
+      isLoaded: true,
+      tasksById,
+      removedTaskIds: new Set(
+        candidateIds.filter(taskId => !tasksById.has(taskId)),
+      ),
+      syncedAt: clock.getTime(),
+    });
+    if (changes.length > 0) {
+      await onChanges(changes);
+    }
+    if (fetched !== previous || includedCount > 0) {
+      await saveList();
+    }
+  }
+
+  return {
+    ...store,
+    findTask: taskId => store.getState().tasksById.get(taskId),
+    getRemovalReason: taskId =>
+      list?.cancelledTaskIds.includes(taskId) ? 'cancelled' : 'reassigned',
+    refreshList: coalesceCalls(async () =>
+      isStopped ? undefined : fetchList(),
+    ),
+
+    async applyConfirmation(taskId, update) {
+      confirmations.push({ taskId, update });
+      store.setState({ tasksById: getConfirmedTasks() });
+      await saveList();
+    },
+
+    stop() {
+      isStopped = true;
+    },
+  };
+}

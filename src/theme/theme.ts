@@ -12,7 +12,12 @@ const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 const radii = { sm: 8, control: 12, card: 16, sheet: 24, pill: 999 } as const;
 const borderWidths = { thin: 1, thick: 2, edge: 4 } as const;
 const iconSizes = { sm: 16, md: 20, lg: 24, xl: 44 } as const;
-const opacities = { pressed: 0.7, disabled: 0.5 } as const;
+const opacities = {
+  pressed: 0.7,
+  disabled: 0.5,
+  /** The OS withholds touches and screen reader focus from a fully transparent control. */
+  invisibleControl: 0.02,
+} as const;
 const durationsMs = { short: 150, medium: 250 } as const;
 const sizes = {
   touchTarget: 48,

@@ -1,3 +1,4 @@
+import type { ForegroundServiceText } from './BackgroundService';
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface PushPayload {
@@ -12,6 +13,9 @@ export interface PushRegistration {
   recordDevice(): Promise<void>;
   /** Fetches the task list and sends queued work. Never rejects. */
   synchronize(): Promise<void>;
+  /** In the app's current language. */
+  getForegroundServiceText(): ForegroundServiceText;
+  onLanguageChange(handler: () => void): Unsubscribe;
 }
 
 export interface PushService {
@@ -19,6 +23,6 @@ export interface PushService {
   register(registration: PushRegistration): Promise<void>;
   unregister(): Promise<void>;
   onMessage(handler: (payload: PushPayload) => void): Unsubscribe;
-  /** Reports taps on notifications, including the one that launched the app. */
+  /** Reports taps on notifications. A tap while no handler is subscribed, as at launch or while signed out, goes to the next one. */
   onOpen(handler: (payload: PushPayload) => void): Unsubscribe;
 }

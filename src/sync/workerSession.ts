@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createErrorHandler } from './errorReporting';
 import { prunePhotoFiles } from './photos/photoPruning';
+import { createServiceTextSource } from './push/foregroundServiceText';
 import { createTaskNotifier, type TaskNotifier } from './push/taskNotifier';
 import {
   loadSessionCore,
@@ -86,6 +87,9 @@ export async function loadWorkerSession(
 ): Promise<WorkerSession> {
   const core = await loadSessionCore(options);
   const { push, crashReports } = core.services;
+  await core.drafts
+    .discardSubmittedDrafts()
+    .catch(createErrorHandler(crashReports, 'discard_drafts'));
   const site = await createSite(core);
   const notifier = createTaskNotifier(core);
   let subscriptions: Unsubscribe[] = [];
@@ -104,6 +108,7 @@ export async function loadWorkerSession(
           getToken: options.token.getToken,
           recordDevice: () => recordDevice(core),
           synchronize: core.synchronize,
+          ...createServiceTextSource(core.i18n),
         })
         .catch(createErrorHandler(crashReports, 'register_push'));
       pruneOldPhotos(core);

@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useSession } from '../../context/SessionContext';
+import { useTaskOpener } from '../../hooks/useTaskOpener';
+import type { TaskAlert } from '../../sync/push/taskAlert';
+import { parseTaskLink } from '../../sync/push/taskLinks';
+import { NotificationBanner } from './NotificationBanner';
+
+/**
+ * Shows the in-app banner, and opens the task of a tapped notification or link.
+ * The services hold a tap until this mounts, so one that is made at launch or
+ * while signed out continues after sign-in.
+ */
+export function NotificationHost(): ReactElement | null {
+  const { notifier, services } = useSession();
+  const { isTaskOpen, openTab, openTask } = useTaskOpener();
+  const alert = useStore(notifier.banners, alerts => alerts[0]);
+
+  useEffect(
+    () => services.push.onOpen(({ taskId }) => openTask(taskId)),
+    [openTask, services],
+  );
+
+  useEffect(
+    () =>
+      services.links.onOpenUrl(url => {
+        const taskId = parseTaskLink(url);
+        if (taskId) {
+          openTask(taskId);
+        }
+      }),
+    [openTask, services],
+  );
+
+  // A link can open a task before the list has it.
+  const isRedundant =
+    alert?.payload?.type === 'task_assigned' &&
+    isTaskOpen(alert.payload.taskId);
+  useEffect(() => {
+    if (isRedundant) {
+      notifier.dismissBanner(alert.id);
+    }
+  }, [alert, isRedundant, notifier]);
+
+  function openAlert({ id, payload }: TaskAlert): void {
+    notifier.dismissBanner(id);
+    if (payload) {
+      openTask(payload.taskId);
+    } else {
+      openTab('Today');
+    }
+  }
+
+  if (!alert || isRedundant) {
+    return null;
+  }
+  return (
+    <NotificationBanner
+      key={alert.id}
+      alert={alert}
+      onPress={() => openAlert(alert)}
+      onDismiss={notifier.dismissBanner}
+    />
+  );
+}

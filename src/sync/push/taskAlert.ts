@@ -1,0 +1,78 @@
+import type { Task, TaskStatus } from '../../api/generated';
+import { createFormatter, findBestLanguage } from '../../i18n';
+import type { LocalNotification } from '../../services/NotificationService';
+import type { DeviceContext } from '../deviceContext';
+import type { TaskChange } from '../tasks/taskChanges';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+type ChangeType = TaskChange['type'];
+
+/** One type of change to one or more tasks: an OS notification or an in-app banner. */
+export interface TaskAlert extends LocalNotification {
+  type: ChangeType;
+  /** Each task's status at the time of the change. */
+  statusByTaskId: Record<string, TaskStatus>;
+}
+
+export function isRemoval(type: ChangeType): boolean {
+  return type === 'cancelled' || type === 'reassigned';
+}
+
+/** True once each of the alert's tasks has progressed or left the list. */
+export function isAlertStale(
+  { statusByTaskId }: Pick<TaskAlert, 'statusByTaskId'>,
+  tasksById: ReadonlyMap<string, { status: TaskStatus }>,
+): boolean {
+  return Object.entries(statusByTaskId).every(
+    ([taskId, status]) => tasksById.get(taskId)?.status !== status,
+  );
+}
+
+function listPropertyNames(tasks: Task[]): string {
+  const names = [...new Set(tasks.map(task => task.property.name))];
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return names.length > MAX_LISTED_NAME_COUNT
+    ? `${listedNames} +${names.length - MAX_LISTED_NAME_COUNT}`
+    : listedNames;
+}
+
+/** The lock screen shows the text, so it has only property names and times. */
+export function createTaskAlert(
+  { i18n, services }: Pick<DeviceContext, 'i18n' | 'services'>,
+  type: ChangeType,
+  tasks: Task[],
+): TaskAlert {
+  const t = i18n.getFixedT(null, 'notifications');
+  const common = {
+    type,
+    channelName: t('channelName'),
+    statusByTaskId: Object.fromEntries(
+      tasks.map(({ id, status }) => [id, status]),
+    ),
+  };
+  const [task] = tasks;
+  if (!task || tasks.length > 1) {
+    return {
+      ...common,
+      id: `batch/${type}`,
+      title: t(`batch.${type}`, { total: tasks.length }),
+      body: listPropertyNames(tasks),
+      payload: null,
+    };
+  }
+
+  const { formatDay, formatWindow } = createFormatter({
+    language: findBestLanguage([i18n.language]),
+    uses24HourClock: services.locale.uses24HourClock(),
+  });
+  const payloadType = type === 'assigned' ? 'task_assigned' : 'task_updated';
+  return {
+    ...common,
+    id: task.id,
+    title: t(`single.${type}`, { propertyName: task.property.name }),
+    // Not "Tomorrow", since a notification may be read on the next day.
+    body: `${formatDay(task.windowStart)}, ${formatWindow(task.windowStart, task.windowEnd)}`,
+    payload: isRemoval(type) ? null : { type: payloadType, taskId: task.id },
+  };
+}

@@ -1,0 +1,67 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
+import { useAppNavigation, type AppNavigation } from '../../navigation/hooks';
+import type { TaskView } from '../../sync/tasks/taskView';
+import { Screen } from '../ui';
+import { TaskDetailSkeleton } from './TaskSkeletons';
+import { UnreachableMessage } from './UnreachableMessage';
+
+interface TaskLoaderProps {
+  taskId: string;
+  /** The header's title until the task is ready. */
+  title?: string;
+  /** Renders the whole screen, including its `Screen` frame. */
+  children: (task: TaskView) => ReactElement;
+}
+
+/** Removes every route of `taskId`, and keeps the routes above and below them. */
+function closeTaskScreens(navigation: AppNavigation, taskId: string): void {
+  navigation.dispatch(state => {
+    const routes = state.routes.filter(
+      ({ params }) =>
+        !(params && 'taskId' in params && params.taskId === taskId),
+    );
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
+}
+
+export function TaskLoader({
+  taskId,
+  title,
+  children,
+}: TaskLoaderProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { showToast } = useToast();
+  const navigation = useAppNavigation();
+  const result = useTask(taskId);
+  const isRemoved = result.status === 'removed';
+  const removalMessage =
+    isRemoved && !result.hasNotice ? t(`removal.${result.reason}`) : null;
+
+  useEffect(() => {
+    if (removalMessage !== null) {
+      showToast({ message: removalMessage, icon: 'calendar-remove' });
+    }
+    if (isRemoved) {
+      closeTaskScreens(navigation, taskId);
+    }
+  }, [isRemoved, navigation, removalMessage, showToast, taskId]);
+
+  if (result.status === 'ready') {
+    return children(result.task);
+  }
+  return (
+    <Screen title={title}>
+      {result.status === 'loading' && <TaskDetailSkeleton />}
+      {result.status === 'unavailable' && (
+        <UnreachableMessage
+          title={t('unreachable.task')}
+          onRetry={result.retry}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+"""Sends each problem report to the coordinator, with its photos attached."""
+
+from contextlib import suppress
+from datetime import timedelta
+
+from anyio import to_thread
+from sqlalchemy import case, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nitida.clock import get_utc_now
+from nitida.enums import PhotoSize
+from nitida.mail.mailer import RETRY_DELAY, MailNotSentError
+from nitida.mail.messages import build_report_message
+from nitida.models import (
+    ProblemReportRecord,
+    PropertyRecord,
+    ReportEmailRecord,
+    ReportPhotoRecord,
+    WorkerRecord,
+)
+from nitida.photos.store import PhotoStore
+from nitida.resources import Resources
+
+# How long a message waits for the photos that the phone announced.
+PHOTO_TIMEOUT = timedelta(minutes=10)
+URGENT_PHOTO_TIMEOUT = timedelta(minutes=1)
+
+UPLOADED_PHOTO_COUNT = (
+    select(func.count())
+    .where(ReportPhotoRecord.report_id == ProblemReportRecord.id)
+    .scalar_subquery()
+)
+
+CLAIM_NEXT_EMAIL = (
+    select(ReportEmailRecord)
+    .join(ProblemReportRecord)
+    .where(
+        ReportEmailRecord.next_attempt_at <= func.now(),
+        or_(
+            ProblemReportRecord.photo_count <= UPLOADED_PHOTO_COUNT,
+            func.now() - ProblemReportRecord.received_at
+            >= case((ProblemReportRecord.urgent, URGENT_PHOTO_TIMEOUT), else_=PHOTO_TIMEOUT),
+        ),
+    )
+    .order_by(ReportEmailRecord.next_attempt_at)
+    .limit(1)
+    .with_for_update(of=ReportEmailRecord, skip_locked=True)
+)
+
+
+async def send_report_emails(resources: Resources) -> None:
+    """Send one message per transaction, and stop at the first SMTP failure."""
+    recipient = resources.settings.coordinator_email
+    while recipient is not None:
+        async with resources.database.create_session.begin() as session:
+            email = await session.scalar(CLAIM_NEXT_EMAIL)
+            if email is None:
+                return
+            try:
+                await send_report(session, resources, email, recipient)
+            except MailNotSentError:
+                email.next_attempt_at = get_utc_now() + RETRY_DELAY
+                return
+            await session.delete(email)
+
+
+async def send_report(
+    session: AsyncSession, resources: Resources, email: ReportEmailRecord, recipient: str
+) -> None:
+    report = await session.get_one(ProblemReportRecord, email.report_id)
+    message = build_report_message(
+        report,
+        recipient=recipient,
+        locale=resources.settings.coordinator_locale,
+        worker=await session.get_one(WorkerRecord, report.worker_id),
+        site=await session.get(PropertyRecord, report.property_id),
+        photos=await to_thread.run_sync(read_photos, resources.photo_store, report),
+    )
+    await resources.mailer.send_message(message)
+
+
+def read_photos(store: PhotoStore, report: ProblemReportRecord) -> list[bytes]:
+    photos = []
+    for photo in report.photos:
+        # The message states how many photos are missing from it.
+        with suppress(FileNotFoundError):
+            photos.append(store.get_file_path(photo.storage_path, PhotoSize.FULL).read_bytes())
+    return photos

@@ -1,0 +1,93 @@
+"""The e-mail for unaccepted tasks, which reaches a phone whose app is suspended."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import and_, delete, exists, func, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nitida.database import build_try_lock_statement
+from nitida.enums import TaskStatus
+from nitida.links.urls import build_task_url
+from nitida.mail.mailer import RETRY_DELAY, MailNotSentError
+from nitida.mail.messages import TaskLink, build_assignment_message
+from nitida.models import AssignmentEmailRecord, PropertyRecord, TaskRecord, WorkerRecord
+from nitida.resources import Resources
+
+EMAIL_DELAY = timedelta(minutes=2)
+# Assignments that follow each other within BATCH_GAP share one message, unless that would delay the
+# first one past MAX_EMAIL_DELAY.
+BATCH_GAP = timedelta(seconds=30)
+MAX_EMAIL_DELAY = timedelta(minutes=5)
+
+IS_STILL_UNACCEPTED = and_(
+    TaskRecord.id == AssignmentEmailRecord.task_id,
+    TaskRecord.worker_id == AssignmentEmailRecord.worker_id,
+    TaskRecord.status == TaskStatus.ASSIGNED,
+)
+TASK_AGE = func.now() - TaskRecord.assigned_at
+IS_DUE = TASK_AGE >= EMAIL_DELAY
+IS_ALMOST_DUE = and_(~IS_DUE, TASK_AGE >= EMAIL_DELAY - BATCH_GAP)
+
+SELECT_NEXT_WORKER = (
+    select(AssignmentEmailRecord.worker_id)
+    .join(TaskRecord, IS_STILL_UNACCEPTED)
+    .group_by(AssignmentEmailRecord.worker_id)
+    .having(
+        func.max(AssignmentEmailRecord.next_attempt_at) <= func.now(),
+        func.bool_or(IS_DUE),
+        or_(~func.bool_or(IS_ALMOST_DUE), func.max(TASK_AGE) >= MAX_EMAIL_DELAY),
+    )
+    .order_by(func.max(AssignmentEmailRecord.next_attempt_at))
+    .limit(1)
+)
+
+
+async def send_assignment_emails(resources: Resources) -> None:
+    """Send one message per transaction. The lock keeps other processes from splitting a batch."""
+    while True:
+        async with resources.database.create_session.begin() as session:
+            if not await session.scalar(build_try_lock_statement("assignment emails")):
+                return
+            worker_id = await session.scalar(SELECT_NEXT_WORKER)
+            if worker_id is None:
+                await session.execute(
+                    delete(AssignmentEmailRecord).where(~exists().where(IS_STILL_UNACCEPTED))
+                )
+                return
+            if not await send_batch(session, resources, worker_id):
+                return
+
+
+async def send_batch(session: AsyncSession, resources: Resources, worker_id: UUID) -> bool:
+    """Send the worker's due assignments. Return false, and postpone them, if SMTP fails."""
+    worker = await session.get_one(WorkerRecord, worker_id)
+    result = await session.execute(
+        select(AssignmentEmailRecord.id, TaskRecord.id, PropertyRecord.name, PropertyRecord.city)
+        .join(TaskRecord, IS_STILL_UNACCEPTED)
+        .join(PropertyRecord)
+        .where(AssignmentEmailRecord.worker_id == worker_id, IS_DUE)
+        .order_by(TaskRecord.window_start, TaskRecord.id)
+    )
+    rows = result.all()
+    is_in_batch = AssignmentEmailRecord.id.in_([row[0] for row in rows])
+    # A task that was reassigned away and back has two rows.
+    links_by_task_id = {
+        task_id: TaskLink(name, city, build_task_url(resources.settings, task_id))
+        for _, task_id, name, city in rows
+    }
+
+    if worker.active and links_by_task_id:
+        try:
+            await resources.mailer.send_message(
+                build_assignment_message(worker, list(links_by_task_id.values()))
+            )
+        except MailNotSentError:
+            await session.execute(
+                update(AssignmentEmailRecord)
+                .where(is_in_batch)
+                .values(next_attempt_at=func.clock_timestamp() + RETRY_DELAY)
+            )
+            return False
+    await session.execute(delete(AssignmentEmailRecord).where(is_in_batch))
+    return True

@@ -1,0 +1,69 @@
+import asyncio
+import socket
+import threading
+import time
+from contextlib import contextmanager
+from dataclasses import dataclass
+
+import uvicorn
+
+from nitida.app import create_app
+from nitida.resources import create_resources
+from nitida.settings import Settings
+
+WAIT_TIMEOUT_SECONDS = 30
+
+
+def wait_until(get_result):
+    """Return the first truthy result of `get_result`."""
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not (result := get_result()):
+        assert time.monotonic() < deadline, f"timed out after {WAIT_TIMEOUT_SECONDS} s"
+        time.sleep(0.02)
+    return result
+
+
+def bind_free_port():
+    """Return a loopback socket that refuses connections until it listens."""
+    bound_socket = socket.socket(proto=socket.IPPROTO_TCP)
+    bound_socket.bind(("127.0.0.1", 0))
+    return bound_socket
+
+
+@dataclass
+class Server:
+    url: str
+    settings: Settings
+
+
+@contextmanager
+def run_server(settings):
+    """Serve the application with uvicorn on a thread, with its own pool and LISTEN connection."""
+    with bind_free_port() as bound_socket:
+        server = uvicorn.Server(uvicorn.Config(create_app(settings), log_config=None))
+        url = f"http://127.0.0.1:{bound_socket.getsockname()[1]}"
+        thread = threading.Thread(target=server.run, args=[[bound_socket]], daemon=True)
+        thread.start()
+        wait_until(lambda: server.started)
+        try:
+            yield Server(url, settings)
+        finally:
+            server.should_exit = True
+            thread.join(WAIT_TIMEOUT_SECONDS)
+            assert not thread.is_alive(), "the server did not shut down"
+
+
+def run_job(job, settings, process_count=1):
+    """Run `job` once for each simulated server process, concurrently."""
+
+    async def run_once():
+        resources = create_resources(settings)
+        try:
+            await job(resources)
+        finally:
+            await resources.database.engine.dispose()
+
+    async def run_all():
+        await asyncio.gather(*(run_once() for _ in range(process_count)))
+
+    asyncio.run(run_all())

@@ -1,0 +1,5 @@
+/** `smallIcon` names a drawable in android/app/src/main/res. */
+export const ANDROID_NOTIFICATION_STYLE = {
+  smallIcon: 'ic_notification',
+  color: '#2463EB',
+};

@@ -1,0 +1,176 @@
+import { DEFAULT_PROPERTY, type NewProperty } from '../backend/properties';
+
+export const PROPERTIES = {
+  alfama: DEFAULT_PROPERTY,
+  graca: {
+    name: 'Graça Terrace Studio',
+    addressLine: 'Rua da Senhora do Monte 12, 2.º',
+    city: 'Lisboa',
+    postcode: '1170-361',
+    country: 'PT',
+    lat: 38.7191,
+    lng: -9.1322,
+    checkinInstructions:
+      'The keypad is left of the street door. No lift: second floor, blue door.',
+    linenSettings: {
+      beds: 1,
+      bedType: 'Double',
+      towelsPerGuest: 2,
+      extraNotes: 'Bring the terrace cushions inside.',
+    },
+    secret: {
+      accessCode: '7305',
+      wifiSsid: 'GracaTerrace',
+      wifiPassword: 'miradouro-28',
+      wifiSecurity: 'WPA3',
+    },
+  },
+  ribeira: {
+    name: 'Casa da Ribeira',
+    addressLine: 'Rua das Flores 27',
+    city: 'Cascais',
+    postcode: '2750-348',
+    country: 'PT',
+    lat: 38.6979,
+    lng: -9.4207,
+    checkinInstructions:
+      'Use the garden gate. The key box is under the stone bench.',
+    linenSettings: {
+      beds: 3,
+      bedType: 'Twin',
+      towelsPerGuest: 3,
+      extraNotes: 'One beach towel for each guest.',
+    },
+    secret: {
+      accessCode: '190644',
+      wifiSsid: 'Ribeira_Guests',
+      wifiPassword: null,
+      wifiSecurity: 'OPEN',
+    },
+  },
+  chiado: {
+    name: 'Chiado Design Flat',
+    addressLine: 'Rua do Alecrim 51, 4.º Dto.',
+    city: 'Lisboa',
+    postcode: '1200-014',
+    country: 'PT',
+    lat: 38.7085,
+    lng: -9.1433,
+    checkinInstructions:
+      'The porter opens the street door until 18:00. The flat has a keypad.',
+    linenSettings: { beds: 1, bedType: 'King', towelsPerGuest: 2 },
+    secret: {
+      accessCode: '5528*',
+      wifiSsid: 'ChiadoFlat',
+      wifiPassword: 'pessoa-1888',
+    },
+  },
+  estoril: {
+    name: 'Villa Monte Estoril',
+    addressLine: 'Avenida das Acácias 9',
+    city: 'Estoril',
+    postcode: '2765-389',
+    country: 'PT',
+    lat: 38.7052,
+    lng: -9.4068,
+    checkinInstructions:
+      'Park inside the gate. The keypad opens the kitchen door.',
+    linenSettings: {
+      beds: 4,
+      bedType: 'King',
+      towelsPerGuest: 3,
+      extraNotes: 'Pool towels are in the garage.',
+    },
+    secret: {
+      accessCode: '8163',
+      wifiSsid: 'VillaMonte',
+      wifiPassword: 'acacias-2765',
+    },
+  },
+  bairroAlto: {
+    name: 'Bairro Alto Duplex',
+    addressLine: 'Rua da Atalaia 140',
+    city: 'Lisboa',
+    postcode: '1200-043',
+    country: 'PT',
+    lat: 38.7131,
+    lng: -9.1452,
+    checkinInstructions: null,
+    linenSettings: null,
+    secret: {
+      accessCode: '3097',
+      wifiSsid: null,
+      wifiPassword: null,
+      wifiSecurity: null,
+    },
+  },
+  marais: {
+    name: 'Atelier du Marais',
+    addressLine: '18 rue Charlot',
+    city: 'Paris',
+    postcode: '75003',
+    country: 'FR',
+    lat: 48.8619,
+    lng: 2.3616,
+    checkinInstructions: 'Au fond de la cour, escalier B, troisième étage.',
+    linenSettings: { beds: 1, bedType: 'Double', towelsPerGuest: 2 },
+    secret: {
+      accessCode: '26B41',
+      wifiSsid: 'AtelierMarais',
+      wifiPassword: 'charlot-75003',
+    },
+  },
+  kreuzberg: {
+    name: 'Altbau am Landwehrkanal',
+    addressLine: 'Paul-Lincke-Ufer 33',
+    city: 'Berlin',
+    postcode: '10999',
+    country: 'DE',
+    lat: 52.4948,
+    lng: 13.4253,
+    checkinInstructions:
+      'Hinterhaus, zweiter Stock. Der Schlüsselkasten hängt am Fahrradständer.',
+    linenSettings: { beds: 2, bedType: 'Doppelbett', towelsPerGuest: 2 },
+    secret: {
+      accessCode: '6402',
+      wifiSsid: 'Kanalblick',
+      wifiPassword: 'ufer-10999',
+    },
+  },
+  triana: {
+    name: 'Patio de Triana',
+    addressLine: 'Calle Pureza 62',
+    city: 'Sevilla',
+    postcode: '41010',
+    country: 'ES',
+    lat: 37.3839,
+    lng: -6.0009,
+    checkinInstructions:
+      'La caja de llaves está dentro del zaguán, a la derecha.',
+    linenSettings: { beds: 2, bedType: 'Individual', towelsPerGuest: 2 },
+    secret: {
+      accessCode: '9174',
+      wifiSsid: 'PatioTriana',
+      wifiPassword: 'azahar-41010',
+    },
+  },
+  trastevere: {
+    name: 'Terrazza Trastevere',
+    addressLine: 'Vicolo del Cedro 7',
+    city: 'Roma',
+    postcode: '00153',
+    country: 'IT',
+    lat: 41.8904,
+    lng: 12.4679,
+    checkinInstructions:
+      'Portone di legno accanto alla fontanella, ultimo piano.',
+    linenSettings: { beds: 1, bedType: 'Matrimoniale', towelsPerGuest: 3 },
+    secret: {
+      accessCode: '2750',
+      wifiSsid: 'TerrazzaRoma',
+      wifiPassword: 'cedro-00153',
+    },
+  },
+} satisfies Record<string, NewProperty>;
+
+export type PropertyKey = keyof typeof PROPERTIES;

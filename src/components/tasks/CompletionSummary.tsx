@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getChecklistProgress } from '../../domain/checklist';
+import { getCompletionOutcome } from '../../domain/completionOutcome';
+import { getTimeSpentMs } from '../../domain/taskTimes';
+import { useClockValue } from '../../hooks/useClock';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { TaskView } from '../../sync/tasks/taskView';
+import { Banner, Card } from '../ui';
+import { FactTiles } from './FactTiles';
+import { FailedItemsBanner } from './FailedItemsBanner';
+
+function SendStatusBanner({ task }: { task: TaskView }): ReactElement {
+  const { t } = useTranslation('tasks');
+  switch (getCompletionOutcome(task)) {
+    case 'sent':
+      return (
+        <Banner
+          icon="cloud-check-outline"
+          tone="success"
+          message={t('completed.sent')}
+        />
+      );
+    case 'unsent':
+      return (
+        <Banner
+          icon="timer-sand"
+          tone="primary"
+          message={t('completed.unsent')}
+        />
+      );
+    case 'unsent_photos':
+      return (
+        <Banner
+          icon="cloud-upload-outline"
+          tone="primary"
+          message={t('completed.unsentPhotos', {
+            count: task.pendingPhotoCount,
+          })}
+        />
+      );
+    default:
+      return <FailedItemsBanner count={task.failedCount} />;
+  }
+}
+
+/** What the worker did, and how much of it has reached the server. */
+export function CompletionSummary({ task }: { task: TaskView }): ReactElement {
+  const { t } = useTranslation(['tasks', 'checklist', 'common']);
+  const { formatDuration } = useFormatter();
+  const timeSpentMs = useClockValue(now => getTimeSpentMs(task, now));
+  const progress = getChecklistProgress(task.checklist);
+
+  return (
+    <>
+      <SendStatusBanner task={task} />
+      <Card>
+        <FactTiles
+          facts={[
+            {
+              icon: 'timer-outline',
+              label: t('timeSpent'),
+              value: timeSpentMs === null ? null : formatDuration(timeSpentMs),
+            },
+            {
+              icon: 'camera-outline',
+              label: t('completed.photos'),
+              value: task.photos.length,
+            },
+            {
+              icon: 'format-list-checks',
+              label: t('checklist:title'),
+              value:
+                progress.total > 0
+                  ? t('common:countOfTotal', { ...progress })
+                  : null,
+            },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}

@@ -6,6 +6,8 @@ const MAX_TOAST_COUNT = 3;
 
 export interface ToastOptions {
   message: string;
+  /** A second line, such as the property's name. */
+  detail?: string;
   icon?: MaterialDesignIconsIconName;
   action?: { label: string; onPress: () => void };
 }
@@ -22,7 +24,7 @@ interface Outlet {
 export interface ToastState {
   toasts: Toast[];
   outlets: Outlet[];
-  /** A toast with the same message is replaced. */
+  /** A toast with the same text is replaced. */
   showToast: (options: ToastOptions) => void;
   dismissToast: (toastId: number) => void;
   /** Returns the function that removes the outlet. */
@@ -30,6 +32,10 @@ export interface ToastState {
 }
 
 export type ToastStore = StoreApi<ToastState>;
+
+export function getToastText({ message, detail }: ToastOptions): string {
+  return detail === undefined ? message : `${message}\n${detail}`;
+}
 
 /** A native modal covers every screen, so the newest modal outlet takes precedence. */
 export function getActiveOutletId({ outlets }: ToastState): string | undefined {
@@ -43,10 +49,11 @@ export function createToastStore(): ToastStore {
     toasts: [],
     outlets: [],
     showToast(options) {
-      AccessibilityInfo.announceForAccessibility(options.message);
+      const text = getToastText(options);
+      AccessibilityInfo.announceForAccessibility(text);
       setState(({ toasts }) => ({
         toasts: [
-          ...toasts.filter(toast => toast.message !== options.message),
+          ...toasts.filter(toast => getToastText(toast) !== text),
           { ...options, id: nextToastId++ },
         ].slice(-MAX_TOAST_COUNT),
       }));

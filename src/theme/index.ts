@@ -1,4 +1,9 @@
 export type { Tone } from './colors';
 export { createStyleHook } from './createStyleHook';
-export type { IconSize, TextVariant, Theme } from './theme';
+export {
+  MAX_FONT_SCALES,
+  type IconSize,
+  type TextVariant,
+  type Theme,
+} from './theme';
 export { ThemeProvider, useTheme } from './ThemeProvider';

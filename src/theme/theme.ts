@@ -44,6 +44,14 @@ const TEXT_STYLES = {
 const COMPACT_WIDTH = 340;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Large text grows less than body text, so that a long word still fits on one line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  code: 1.2,
+  display: 1.2,
+  title: 1.5,
+};
+
 export type IconSize = keyof typeof iconSizes;
 
 interface TextVariantStyle {
@@ -81,14 +89,15 @@ export interface ThemeOptions {
 }
 
 function scaleTypography(textScale: number): Theme['typography'] {
-  const entries = Object.entries(TEXT_STYLES).map(([variant, style]) => [
-    variant,
-    {
-      ...style,
-      fontSize: style.fontSize * textScale,
-      lineHeight: style.lineHeight * textScale,
-    },
-  ]);
+  const entries = Object.entries(TEXT_STYLES).map(([variant, style]) => {
+    const maxScale = MAX_FONT_SCALES[variant as TextVariant] ?? Infinity;
+    const scale = Math.min(textScale, maxScale);
+    const fontSize = style.fontSize * scale;
+    return [
+      variant,
+      { ...style, fontSize, lineHeight: style.lineHeight * scale },
+    ];
+  });
   return Object.fromEntries(entries) as Theme['typography'];
 }
 

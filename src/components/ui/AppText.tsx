@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { createStyleHook, useTheme, type TextVariant } from '../../theme';
+import {
+  createStyleHook,
+  MAX_FONT_SCALES,
+  useTheme,
+  type TextVariant,
+} from '../../theme';
 import { getForegroundColor, type ForegroundColor } from './foregroundColor';
 
 export interface AppTextProps extends TextProps {
@@ -20,6 +25,7 @@ export function AppText({
   const styles = useStyles();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.base,

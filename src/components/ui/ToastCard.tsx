@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Toast } from '../../context/toastStore';
+import { getToastText, type Toast } from '../../context/toastStore';
 import { createStyleHook } from '../../theme';
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
@@ -18,20 +18,28 @@ interface ToastCardProps {
 /** The timer runs only while the toast is rendered, so none expires unseen. */
 export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   const styles = useStyles();
-  const { id, message, icon = 'information-outline', action } = toast;
+  const { id, message, detail, icon = 'information-outline', action } = toast;
+  const characterCount = getToastText(toast).length;
   useEffect(() => {
     const durationMs =
-      BASE_DURATION_MS + message.length * CHARACTER_DURATION_MS;
+      BASE_DURATION_MS + characterCount * CHARACTER_DURATION_MS;
     const timer = setTimeout(() => onDismiss(id), durationMs);
     return () => clearTimeout(timer);
-  }, [id, message, onDismiss]);
+  }, [id, characterCount, onDismiss]);
   return (
     <FadeIn style={styles.toast}>
       <View accessible role="alert" style={styles.message}>
         <Icon name={icon} size="md" color="onToast" />
-        <AppText variant="smallStrong" color="onToast">
-          {message}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant="smallStrong" color="onToast">
+            {message}
+          </AppText>
+          {detail !== undefined && (
+            <AppText variant="small" color="onToast">
+              {detail}
+            </AppText>
+          )}
+        </View>
       </View>
       {action && (
         <Touchable
@@ -68,6 +76,7 @@ const useStyles = createStyleHook(
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
     },
+    texts: { flex: 1 },
     action: {
       alignItems: 'flex-end',
       justifyContent: 'center',

@@ -4,8 +4,6 @@ import { AppText } from '../../components/ui';
 import { createStyleHook, useTheme } from '../../theme';
 import { CODE_LENGTH, parseCodeInput } from './signInRules';
 
-const MAX_FONT_SCALE = 2;
-
 interface CodeInputProps {
   label: string;
   code: string;
@@ -36,9 +34,7 @@ export function CodeInput({
               isInvalid && styles.invalid,
             ]}
           >
-            <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {code[index]}
-            </AppText>
+            <AppText variant="title">{code[index]}</AppText>
           </View>
         ))}
       </View>
@@ -76,6 +72,11 @@ const useStyles = createStyleHook(theme => {
     },
     active: { borderWidth: borderWidths.thick, borderColor: colors.primary },
     invalid: { borderColor: theme.tones.error.text },
-    input: { opacity: theme.opacities.invisibleControl, color: 'transparent' },
+    input: {
+      opacity: theme.opacities.invisibleControl,
+      color: 'transparent',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
   };
 });

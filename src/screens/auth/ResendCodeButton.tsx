@@ -1,6 +1,7 @@
 import { useEffect, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui';
+import { AppText, Button } from '../../components/ui';
+import { createStyleHook } from '../../theme';
 import { getResendWaitSeconds } from './signInRules';
 
 interface ResendCodeButtonProps {
@@ -15,6 +16,7 @@ export function ResendCodeButton({
   onPress,
 }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const [, forceRender] = useReducer((count: number) => count + 1, 0);
   // Read from the clock, because timers stop while the worker is in the mail app.
   const waitSeconds = getResendWaitSeconds(codeSentAt, Date.now());
@@ -27,14 +29,29 @@ export function ResendCodeButton({
     return () => clearInterval(timer);
   }, [isWaiting]);
 
-  const time = `0:${String(waitSeconds).padStart(2, '0')}`;
+  if (isWaiting) {
+    const time = `0:${String(waitSeconds).padStart(2, '0')}`;
+    return (
+      <AppText
+        variant="small"
+        color="textMuted"
+        isCentered
+        style={styles.countdown}
+      >
+        {t('code.resendIn', { time })}
+      </AppText>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={isWaiting ? t('code.resendIn', { time }) : t('code.resend')}
-      isDisabled={isWaiting}
+      label={t('code.resend')}
       isBusy={isBusy}
       onPress={onPress}
     />
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  countdown: { paddingVertical: spacing.lg },
+}));

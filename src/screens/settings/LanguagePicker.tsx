@@ -6,7 +6,7 @@ import { Button, ModalSheet } from '../../components/ui';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePreferences } from '../../hooks/usePreferences';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 
 interface LanguagePickerProps {
   /** Draws the control. It gets no `openPicker` where the OS's own control lies over it. */
@@ -21,13 +21,17 @@ interface PlatformPickerProps extends LanguagePickerProps {
   onSelect: (language: Language) => void;
 }
 
-const PICKER_ITEMS = LANGUAGES.map(language => (
-  <Picker.Item
-    key={language}
-    value={language}
-    label={LANGUAGE_NAMES[language]}
-  />
-));
+function usePickerItems(): ReactElement[] {
+  const { colors } = useTheme();
+  return LANGUAGES.map(language => (
+    <Picker.Item
+      key={language}
+      value={language}
+      label={LANGUAGE_NAMES[language]}
+      color={colors.text}
+    />
+  ));
+}
 
 /** iOS draws the picker as a wheel, which belongs in a sheet. */
 function WheelPicker({
@@ -37,6 +41,7 @@ function WheelPicker({
 }: PlatformPickerProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const styles = useStyles();
+  const items = usePickerItems();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -52,7 +57,7 @@ function WheelPicker({
           onValueChange={onSelect}
           itemStyle={styles.wheelItem}
         >
-          {PICKER_ITEMS}
+          {items}
         </Picker>
         <Button label={t('common:done')} onPress={() => setIsOpen(false)} />
       </ModalSheet>
@@ -68,6 +73,7 @@ function DialogPicker({
 }: PlatformPickerProps): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const items = usePickerItems();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
@@ -83,9 +89,9 @@ function DialogPicker({
           onValueChange={onSelect}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.fill}
+          style={styles.closedPicker}
         >
-          {PICKER_ITEMS}
+          {items}
         </Picker>
       </View>
     </View>
@@ -106,8 +112,13 @@ export function LanguagePicker(props: LanguagePickerProps): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors, opacities, typography }) => ({
-  wheelItem: { color: colors.text, fontSize: typography.title.fontSize },
+  wheelItem: { fontSize: typography.title.fontSize },
   pressed: { opacity: opacities.pressed },
   overlay: { opacity: opacities.invisibleControl },
-  fill: { flex: 1 },
+  closedPicker: {
+    flex: 1,
+    borderWidth: 0,
+    color: 'transparent',
+    backgroundColor: colors.card,
+  },
 }));

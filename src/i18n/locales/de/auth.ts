@@ -2,7 +2,7 @@ export const auth = {
   email: {
     title: 'Willkommen bei Nitida',
     instructions:
-      'Gib deine Arbeits-E-Mail ein. Wir senden dir einen 6-stelligen Code.',
+      'Gib deine berufliche E-Mail ein. Wir senden dir einen 6-stelligen Code.',
     label: 'E-Mail',
     send: 'Code senden',
     haveCode: 'Ich habe schon einen Code',
@@ -10,7 +10,7 @@ export const auth = {
       'Bitte melde dich erneut an. Nicht gesendete Arbeit bleibt auf diesem Handy.',
   },
   code: {
-    title: 'Sieh in deine E-Mails',
+    title: 'Prüfe dein Postfach',
     instructions:
       'Wir haben einen Code an <email/> gesendet. Er gilt 10 Minuten.',
     label: '6-stelliger Code',

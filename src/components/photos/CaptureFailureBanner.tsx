@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../../context/RuntimeContext';
+import type { CaptureFailure } from '../../hooks/usePhotoCapture';
+import { createErrorHandler } from '../../sync/errorReporting';
+import { Banner } from '../ui';
+
+interface CaptureFailureBannerProps {
+  failure: CaptureFailure;
+  /** Called when the worker leaves for the phone's settings. */
+  onDismiss: () => void;
+}
+
+export function CaptureFailureBanner({
+  failure: { reason, source },
+  onDismiss,
+}: CaptureFailureBannerProps): ReactElement {
+  const { t } = useTranslation(['photos', 'common']);
+  const { links, crashReports } = useServices();
+  const message =
+    reason === 'permission_denied' || reason === 'failed'
+      ? t(`captureFailure.${reason}.${source}`)
+      : t(`captureFailure.${reason}`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  function openSettings(): void {
+    onDismiss();
+    links
+      .openAppSettings()
+      .catch(createErrorHandler(crashReports, 'open_app_settings'));
+  }
+
+  return reason === 'permission_denied' ? (
+    <Banner
+      icon="camera-off-outline"
+      message={message}
+      action={{ label: t('common:settings'), onPress: openSettings }}
+    />
+  ) : (
+    <Banner tone="error" icon="alert-circle-outline" message={message} />
+  );
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Property } from '../../api/generated';
 import { createStyleHook } from '../../theme';
+import { PropertyMapView } from '../site/PropertyMapView';
 import { AppText, Card } from '../ui';
 
 export function AddressCard({
@@ -12,6 +13,7 @@ export function AddressCard({
   const styles = useStyles();
   return (
     <Card isPadded={false}>
+      <PropertyMapView property={property} />
       <View accessible style={styles.address}>
         <AppText variant="bodyStrong">{property.addressLine}</AppText>
         <AppText variant="small" color="textMuted">

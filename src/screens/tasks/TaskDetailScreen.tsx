@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TaskPhotosCard } from '../../components/photos/TaskPhotosCard';
 import { TaskReportsCard } from '../../components/reports/TaskReportsCard';
+import { SiteActions } from '../../components/site/SiteActions';
 import { AddressCard } from '../../components/tasks/AddressCard';
 import { FailedItemsBanner } from '../../components/tasks/FailedItemsBanner';
 import { GuestsCard } from '../../components/tasks/GuestsCard';
@@ -40,6 +41,7 @@ function TaskDetail({ task }: { task: TaskView }): ReactElement {
       <TaskHeading task={task} />
       <FailedItemsBanner count={task.failedCount} />
       <StatusTimeline task={task} />
+      <SiteActions task={task} />
       {task.notes ? (
         <Banner icon="message-text-outline" message={task.notes} />
       ) : null}

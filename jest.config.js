@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@bam.tech|uuid)/)',
+  'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|@bam.tech|@sentry|uuid)/)',
 ];
 
 module.exports = {

@@ -7,7 +7,7 @@ import type { RecordFormat, RecordStorage } from './storage/recordStorage';
 // The Date header is truncated to seconds, and the server refreshes it once a second.
 const DATE_HEADER_LAG_MS = 2_000;
 
-const CLOCK_FORMAT: RecordFormat<{ offsetMs: number }> = {
+export const CLOCK_FORMAT: RecordFormat<{ offsetMs: number }> = {
   name: 'clock',
   version: 1,
   schema: z.object({ offsetMs: z.number() }),

@@ -93,11 +93,15 @@ export async function loadSessionCore({
     queueRecord.load(),
     draftsRecord.load(),
     captureRecord.load(),
-    listRecord.load().catch(createErrorHandler(crashReports, 'load_task_list')),
+    // The server can send the list again, so an unreadable one is dropped.
+    listRecord.load().catch((error: unknown) => {
+      crashReports.reportError(error, 'load_task_list');
+      return listRecord.clear();
+    }),
   ]);
 
   function handleSyncError(error: unknown): void {
-    // Stopping cancels the running queries, which is no fault.
+    // Stopping rejects the running queries and writes, which is no fault.
     if (!isStopped) {
       createErrorHandler(crashReports, 'synchronize')(error);
     }
@@ -142,6 +146,7 @@ export async function loadSessionCore({
     clock,
     crashReports,
     onChanges: handleChanges,
+    onSaveError: handleSyncError,
   });
   const tasks = createTaskViewStore(cache, queue);
   const sender = createActionSender({

@@ -76,9 +76,7 @@ async function revokeSession({
 }
 
 async function clearCachedData(core: SessionCore): Promise<void> {
-  await core.records
-    .getRecord(TASK_LIST_FORMAT, core.worker.id)
-    .update(() => TASK_LIST_FORMAT.initialValue);
+  await core.records.getRecord(TASK_LIST_FORMAT, core.worker.id).clear();
   await prunePhotoFiles(core, { keepsRecentPhotos: false });
 }
 

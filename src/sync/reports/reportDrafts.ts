@@ -50,6 +50,8 @@ export interface ReportDrafts extends ReadonlyStore<DraftsByTask> {
   addPhotos(taskId: string, source: PhotoSource): Promise<CaptureResult>;
   removePhoto(taskId: string, photoId: string): Promise<void>;
   discardDraft(taskId: string): Promise<void>;
+  /** Removes the drafts that were queued just before the app died. */
+  discardSubmittedDrafts(): Promise<void>;
   /** Queues the report with the draft's photos. The task need not be in the list. */
   submitReport(
     taskId: string,
@@ -100,6 +102,15 @@ export function createReportDrafts({
     getInitialState: record.getInitialState,
     subscribe: record.subscribe,
     discardDraft,
+
+    async discardSubmittedDrafts() {
+      const queuedIds = new Set(queue.getState().actions.map(({ id }) => id));
+      for (const [taskId, draft] of Object.entries(record.getState())) {
+        if (queuedIds.has(draft.id)) {
+          await discardDraft(taskId);
+        }
+      }
+    },
 
     saveFields: (taskId, fields) => updateDraft(taskId, () => fields),
 

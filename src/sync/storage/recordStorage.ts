@@ -23,6 +23,8 @@ export interface StoredRecord<Value> extends ReadonlyStore<Value> {
   load(): Promise<void>;
   /** Updates run in call order. Returning the current value writes nothing. */
   update(getNextValue: (value: Value) => Value): Promise<void>;
+  /** Removes the value without reading it. */
+  clear(): Promise<void>;
   /** The text of each earlier value that could not be parsed. */
   readQuarantinedValues(): Promise<string[]>;
 }
@@ -107,6 +109,13 @@ function createRecord<Value>(
           );
           store.setState(value, true);
         }
+      }),
+
+    clear: () =>
+      runExclusively(async () => {
+        await storage.removeItem(key);
+        store.setState(format.initialValue, true);
+        isLoaded = true;
       }),
 
     async readQuarantinedValues() {

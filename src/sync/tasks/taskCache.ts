@@ -4,7 +4,6 @@ import type { Task } from '../../api/generated';
 import type { WorkerApi } from '../../api/workerApi';
 import type { CrashReportService } from '../../services/CrashReportService';
 import { coalesceCalls } from '../concurrency';
-import { createErrorHandler } from '../errorReporting';
 import type { ServerClock } from '../serverClock';
 import type { ReadonlyStore, StoredRecord } from '../storage/recordStorage';
 import { createStoredTaskList, type StoredTaskList } from './storedTaskList';
@@ -36,7 +35,10 @@ export interface TaskCache extends ReadonlyStore<TaskCacheState> {
   getRemovalReason(taskId: string): RemovalReason;
   /** Resolves after a fetch that started after this call. */
   refreshList(): Promise<void>;
-  /** Applies the answer to an action, until a later fetch includes it. */
+  /**
+   * Applies the answer to an action, until a later fetch includes it. Rejects
+   * when the result is not stored, so that the action stays in the queue.
+   */
   applyConfirmation(taskId: string, update: TaskUpdate): Promise<void>;
   /** Ignores the fetches and confirmations that are still running. */
   stop(): void;
@@ -49,6 +51,7 @@ interface TaskCacheOptions {
   record: StoredRecord<StoredTaskList>;
   clock: ServerClock;
   crashReports: CrashReportService;
+  onSaveError: (error: unknown) => void;
   /** Not called for the first list. Must not reject. */
   onChanges: (changes: TaskChange[]) => Promise<void>;
 }
@@ -60,6 +63,7 @@ export function createTaskCache({
   clock,
   crashReports,
   onChanges,
+  onSaveError,
 }: TaskCacheOptions): TaskCache {
   const stored = record.getState();
   let list: TaskList | undefined = stored.list ?? undefined;
@@ -86,26 +90,28 @@ export function createTaskCache({
     syncedAt: stored.syncedAt,
   }));
 
-  // The server can send the list again, so a failed write is only reported.
   const saveList = coalesceCalls(() =>
-    record
-      .update(current => {
-        if (isStopped || !list) {
-          return current;
-        }
-        const { tasksById, syncedAt } = store.getState();
-        const cursor = confirmations.length === 0 ? list.cursor : null;
-        return createStoredTaskList(
-          { ...list, cursor, tasks: [...tasksById.values()] },
-          syncedAt,
-        );
-      })
-      .catch(createErrorHandler(crashReports, 'save_task_list')),
+    record.update(current => {
+      if (isStopped) {
+        throw new Error('the task list was not saved, because isStopped=true');
+      }
+      if (!list) {
+        return current;
+      }
+      const { tasksById, syncedAt } = store.getState();
+      const cursor = confirmations.length === 0 ? list.cursor : null;
+      return createStoredTaskList(
+        { ...list, cursor, tasks: [...tasksById.values()] },
+        syncedAt,
+      );
+    }),
   );
 
   async function fetchList(): Promise<void> {
     const previous = list;
     const includedCount = confirmations.length;
+    // Without this, the query counts as fresh after the phone's clock was set back.
+    await queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY });
     const fetched = await queryClient.fetchQuery({
       queryKey: LIST_QUERY_KEY,
       queryFn: () => fetchTaskList(api, crashReports, previous),
@@ -137,8 +143,12 @@ export function createTaskCache({
     if (changes.length > 0) {
       await onChanges(changes);
     }
-    if (fetched !== previous || includedCount > 0) {
-      await saveList();
+    if (
+      list.cursor === null ||
+      list.cursor !== record.getState().list?.cursor
+    ) {
+      // The fetched list is usable even when it cannot be stored.
+      await saveList().catch(onSaveError);
     }
   }
 

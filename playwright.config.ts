@@ -5,6 +5,8 @@ import { getMiddayTimeZone } from './e2e/support/timeZone';
 // Worker processes load this file again and inherit both values.
 process.env.NITIDA_RUN_ID ??= `${Date.now()}-${process.pid}`;
 process.env.NITIDA_TIME_ZONE ??= getMiddayTimeZone(new Date());
+// Test code and seed data use the same zone as the browser.
+process.env.TZ = process.env.NITIDA_TIME_ZONE;
 
 export default defineConfig({
   testDir: 'e2e',

@@ -1,12 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildPreview } from '../../dev/preview/server/previewServer';
 
-/** Builds the preview once for all workers, and returns the teardown. */
-export default async function setUpRun(): Promise<() => Promise<void>> {
-  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'nitida-preview-'));
+/** Builds the preview once for all worker processes. */
+export default async function setUpRun(): Promise<void> {
+  const buildDirectory = mkdtempSync(path.join(tmpdir(), 'nitida-preview-'));
+  process.once('exit', () => rmSync(buildDirectory, { recursive: true }));
   process.env.NITIDA_BUILD_DIRECTORY = buildDirectory;
   await buildPreview(buildDirectory);
-  return () => rm(buildDirectory, { recursive: true });
 }

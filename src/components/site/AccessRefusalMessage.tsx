@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { ACCESS_RADIUS_M } from '../../domain/proximity';
@@ -8,7 +8,7 @@ import { useSiteLinks } from '../../hooks/useSiteLinks';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { AccessRefusal } from '../../sync/site/accessCheck';
 import type { TaskView } from '../../sync/tasks/taskView';
-import { Button, StateMessage, type ButtonProps } from '../ui';
+import { Button, StateMessage } from '../ui';
 import { REFUSAL_STYLES, type RefusalAction } from './refusalStyles';
 
 interface AccessRefusalMessageProps {
@@ -31,7 +31,7 @@ export function AccessRefusalMessage({
   const links = useSiteLinks();
   const handleSaveError = useSaveErrorHandler('transition_task');
 
-  const buttons: Record<RefusalAction, ButtonProps> = {
+  const buttons: Record<RefusalAction, ComponentProps<typeof Button>> = {
     check: { icon: 'refresh', label: t('access.checkAgain'), onPress: onCheck },
     retry: { icon: 'refresh', label: t('common:retry'), onPress: onCheck },
     allow: { label: t('access.allowLocation'), onPress: onCheck },

@@ -40,6 +40,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version="0.1.0",
         lifespan=lifespan,
         openapi_url=None,
+        # Exported validation failures could contain a sign-in code.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         redirect_slashes=False,
         generate_unique_id_function=get_operation_id,
         responses=describe_errors(422, 503),

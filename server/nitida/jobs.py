@@ -4,16 +4,19 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from datetime import UTC, timedelta
+from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.base import BaseTrigger
+from apscheduler.triggers.cron import CronTrigger
+from apscheduler.triggers.interval import IntervalTrigger
 
-from nitida.clock import get_utc_now
 from nitida.database import UNAVAILABLE_ERRORS
 from nitida.photos.orphans import remove_orphaned_files
 from nitida.reports.emails import send_report_emails
 from nitida.resources import Resources
 from nitida.retention import delete_expired_rows, expire_access_grants
+from nitida.settings import Settings
 from nitida.tasks.emails import send_assignment_emails
 
 logger = logging.getLogger(__name__)
@@ -23,20 +26,21 @@ Job = Callable[[Resources], Awaitable[None]]
 SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
-def get_job_intervals(resources: Resources) -> dict[Job, timedelta]:
-    email_interval = timedelta(seconds=resources.settings.email_poll_seconds)
+def build_schedule(settings: Settings) -> dict[Job, BaseTrigger]:
+    email_trigger = IntervalTrigger(seconds=settings.email_poll_seconds, timezone=UTC)
+    minute_trigger = IntervalTrigger(minutes=1, timezone=UTC)
     return {
-        send_assignment_emails: email_interval,
-        send_report_emails: email_interval,
-        expire_access_grants: timedelta(minutes=1),
-        delete_expired_rows: timedelta(minutes=10),
-        remove_orphaned_files: timedelta(days=1),
+        send_assignment_emails: email_trigger,
+        send_report_emails: email_trigger,
+        expire_access_grants: minute_trigger,
+        delete_expired_rows: minute_trigger,
+        remove_orphaned_files: CronTrigger(hour=2, timezone=UTC),
     }
 
 
 @asynccontextmanager
 async def run_jobs(resources: Resources) -> AsyncIterator[None]:
-    """Run each job at once and then at its interval, for as long as the context is open."""
+    """Run the jobs on their schedule for as long as the context is open."""
     running_tasks: set[asyncio.Task[None]] = set()
 
     async def run_job(job: Job) -> None:
@@ -50,15 +54,8 @@ async def run_jobs(resources: Resources) -> AsyncIterator[None]:
             running_tasks.discard(task)
 
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job, interval in get_job_intervals(resources).items():
-        scheduler.add_job(
-            run_job,
-            "interval",
-            args=[job],
-            name=job.__name__,
-            seconds=interval.total_seconds(),
-            next_run_time=get_utc_now(),
-        )
+    for job, trigger in build_schedule(resources.settings).items():
+        scheduler.add_job(run_job, trigger, args=[job], name=job.__name__)
     scheduler.start()
     try:
         yield

@@ -28,8 +28,8 @@ def get_template_environment() -> Environment:
     )
 
 
-def render_template(name: str, locale: Locale, **context: object) -> str:
-    template = get_template_environment().get_template(name)
+def render_template(template_name: str, locale: Locale, **context: object) -> str:
+    template = get_template_environment().get_template(template_name)
     return template.render(locale=locale, strings=load_strings(locale), **context)
 
 

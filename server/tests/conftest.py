@@ -11,8 +11,10 @@ from nitida.clock import get_utc_now
 from nitida.settings import Settings
 from tests.support.back_office import BackOffice
 from tests.support.databases import create_database, run_alembic
+from tests.support.images import create_jpeg
 from tests.support.inbox import run_inbox
 from tests.support.phone import Phone
+from tests.support.sample_requests import SampleRequests
 from tests.support.servers import run_server
 
 
@@ -158,3 +160,9 @@ def create_task(back_office, worker, site):
 @pytest.fixture
 def create_item(back_office, site):
     return partial(back_office.insert_checklist_item, property_id=site.id)
+
+
+@pytest.fixture
+def sample_requests(phone, worker, create_task, create_item, secret):
+    item = create_item(reference_photo=create_jpeg())
+    return SampleRequests(phone, worker, create_task(status="in_progress"), item)

@@ -1,9 +1,8 @@
 import json
 
 import pytest
-from websockets.exceptions import ConnectionClosed
 
-from tests.support.phone import receive_event
+from tests.support.phone import receive_close_code, receive_event
 
 
 @pytest.fixture
@@ -13,12 +12,6 @@ def subscribe(phone, exit_stack):
 
 def build_event(event_type, task):
     return {"type": event_type, "taskId": str(task.id)}
-
-
-def receive_close_code(socket):
-    with pytest.raises(ConnectionClosed) as closure:
-        receive_event(socket)
-    return closure.value.rcvd.code
 
 
 def test_insert_reaches_the_sockets_of_every_server(

@@ -18,7 +18,10 @@ RETRY_DELAY = timedelta(seconds=30)
 
 
 class MailNotSentError(Exception):
-    pass
+    @property
+    def is_server_failure(self) -> bool:
+        """False when the server refused only this message, so that others are worth trying."""
+        return not isinstance(self.__cause__, smtplib.SMTPRecipientsRefused | smtplib.SMTPDataError)
 
 
 class Mailer:

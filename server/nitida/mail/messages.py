@@ -24,8 +24,8 @@ def build_message(
     # 7bit: the message must pass through relays that do not offer 8BITMIME.
     message = EmailMessage(SMTP.clone(cte_type="7bit"))
     message["To"] = recipient.strip()
-    # A property name can contain a line break, which a header cannot.
-    message["Subject"] = " ".join(subject.split())
+    # A property name can contain a line break, or "=?", which starts an RFC 2047 encoded word.
+    message["Subject"] = " ".join(subject.split()).replace("=?", "= ?")
     text = render_template(f"{template_name}.txt", locale, **context)
     html = render_template(f"{template_name}.html", locale, subject=subject, **context)
     message.set_content(text, cte="quoted-printable")

@@ -49,7 +49,7 @@ CLAIM_NEXT_EMAIL = (
 
 
 async def send_report_emails(resources: Resources) -> None:
-    """Send one message per transaction, and stop at the first SMTP failure."""
+    """Send one message per transaction, until none is due or the SMTP server is down."""
     recipient = resources.settings.coordinator_email
     while recipient is not None:
         async with resources.database.create_session.begin() as session:
@@ -58,10 +58,12 @@ async def send_report_emails(resources: Resources) -> None:
                 return
             try:
                 await send_report(session, resources, email, recipient)
-            except MailNotSentError:
+            except MailNotSentError as error:
                 email.next_attempt_at = get_utc_now() + RETRY_DELAY
-                return
-            await session.delete(email)
+                if error.is_server_failure:
+                    return
+            else:
+                await session.delete(email)
 
 
 async def send_report(

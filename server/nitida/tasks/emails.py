@@ -29,7 +29,15 @@ TASK_AGE = func.now() - TaskRecord.assigned_at
 IS_DUE = TASK_AGE >= EMAIL_DELAY
 IS_ALMOST_DUE = and_(~IS_DUE, TASK_AGE >= EMAIL_DELAY - BATCH_GAP)
 
-SELECT_NEXT_WORKER = (
+DELETE_OBSOLETE_ROWS = delete(AssignmentEmailRecord).where(
+    AssignmentEmailRecord.id.in_(
+        select(AssignmentEmailRecord.id)
+        .where(~exists().where(IS_STILL_UNACCEPTED))
+        .with_for_update(skip_locked=True)
+    )
+)
+
+SELECT_DUE_WORKERS = (
     select(AssignmentEmailRecord.worker_id)
     .join(TaskRecord, IS_STILL_UNACCEPTED)
     .group_by(AssignmentEmailRecord.worker_id)
@@ -39,29 +47,25 @@ SELECT_NEXT_WORKER = (
         or_(~func.bool_or(IS_ALMOST_DUE), func.max(TASK_AGE) >= MAX_EMAIL_DELAY),
     )
     .order_by(func.max(AssignmentEmailRecord.next_attempt_at))
-    .limit(1)
 )
 
 
 async def send_assignment_emails(resources: Resources) -> None:
-    """Send one message per transaction. The lock keeps other processes from splitting a batch."""
-    while True:
+    async with resources.database.connect() as connection:
+        await connection.execute(DELETE_OBSOLETE_ROWS)
+        worker_ids = (await connection.scalars(SELECT_DUE_WORKERS)).all()
+
+    for worker_id in worker_ids:
         async with resources.database.create_session.begin() as session:
-            if not await session.scalar(build_try_lock_statement("assignment emails")):
-                return
-            worker_id = await session.scalar(SELECT_NEXT_WORKER)
-            if worker_id is None:
-                await session.execute(
-                    delete(AssignmentEmailRecord).where(~exists().where(IS_STILL_UNACCEPTED))
-                )
-                return
-            if not await send_batch(session, resources, worker_id):
+            # A lock per worker, since row locks could split one batch between two processes.
+            is_claimed = await session.scalar(build_try_lock_statement(f"assignments {worker_id}"))
+            if is_claimed and not await send_batch(session, resources, worker_id):
                 return
 
 
 async def send_batch(session: AsyncSession, resources: Resources, worker_id: UUID) -> bool:
-    """Send the worker's due assignments. Return false, and postpone them, if SMTP fails."""
-    worker = await session.get_one(WorkerRecord, worker_id)
+    """Send or postpone the worker's due assignments. Return false if the SMTP server is down."""
+    worker = await session.get(WorkerRecord, worker_id)
     result = await session.execute(
         select(AssignmentEmailRecord.id, TaskRecord.id, PropertyRecord.name, PropertyRecord.city)
         .join(TaskRecord, IS_STILL_UNACCEPTED)
@@ -77,17 +81,17 @@ async def send_batch(session: AsyncSession, resources: Resources, worker_id: UUI
         for _, task_id, name, city in rows
     }
 
-    if worker.active and links_by_task_id:
+    if worker and worker.active and links_by_task_id:
         try:
             await resources.mailer.send_message(
                 build_assignment_message(worker, list(links_by_task_id.values()))
             )
-        except MailNotSentError:
+        except MailNotSentError as error:
             await session.execute(
                 update(AssignmentEmailRecord)
                 .where(is_in_batch)
                 .values(next_attempt_at=func.clock_timestamp() + RETRY_DELAY)
             )
-            return False
+            return not error.is_server_failure
     await session.execute(delete(AssignmentEmailRecord).where(is_in_batch))
     return True

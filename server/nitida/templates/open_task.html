@@ -28,10 +28,10 @@
 </head>
 <body>
   <main>
-    <svg width="72" height="72" viewBox="0 0 72 72" role="img" aria-label="Nitida">
-      <rect width="72" height="72" rx="18" fill="#2463EB"/>
-      <path d="M36 15 56 32v21a3 3 0 0 1-3 3H19a3 3 0 0 1-3-3V32z" fill="#FFFFFF"/>
-      <path d="M36 29q1.5 8.5 10 10-8.5 1.5-10 10-1.5-8.5-10-10 8.5-1.5 10-10z" fill="#2463EB"/>
+    <svg width="72" height="72" viewBox="0 0 64 64" role="img" aria-label="Nitida">
+      <rect width="64" height="64" rx="16" fill="#2463EB"/>
+      <path d="M32 12 52 31H46V50H18V31H12Z" fill="#FFFFFF"/>
+      <path d="M32 27Q33.5 35.5 42 37Q33.5 38.5 32 47Q30.5 38.5 22 37Q30.5 35.5 32 27Z" fill="#2463EB"/>
     </svg>
     <h1>{{ strings.link.title }}</h1>
     <a href="{{ app_url }}">{{ strings.link.open }}</a>

@@ -2,10 +2,10 @@ import asyncio
 import email
 import email.policy
 import re
-import threading
 from contextlib import contextmanager
 
 from aiosmtpd.smtp import SMTP
+from anyio.from_thread import start_blocking_portal
 
 
 class Inbox:
@@ -47,20 +47,16 @@ def get_text(message, subtype="plain"):
 @contextmanager
 def run_inbox(implicit_tls_context=None, **smtp_options):
     inbox = Inbox()
-    loop = asyncio.new_event_loop()
-    server = loop.run_until_complete(
-        loop.create_server(
-            lambda: SMTP(inbox, hostname="localhost", loop=loop, **smtp_options),
+
+    async def start_server():
+        return await asyncio.get_running_loop().create_server(
+            lambda: SMTP(inbox, hostname="localhost", **smtp_options),
             "127.0.0.1",
             ssl=implicit_tls_context,
         )
-    )
-    inbox.port = server.sockets[0].getsockname()[1]
-    thread = threading.Thread(target=loop.run_forever, daemon=True)
-    thread.start()
-    try:
+
+    with start_blocking_portal() as portal:
+        server = portal.call(start_server)
+        inbox.port = server.sockets[0].getsockname()[1]
         yield inbox
-    finally:
-        loop.call_soon_threadsafe(loop.stop)
-        thread.join()
-        server.close()
+        portal.call(server.close)

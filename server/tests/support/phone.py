@@ -6,6 +6,8 @@ from itertools import count
 from uuid import uuid4
 
 import httpx2
+import pytest
+from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
 from nitida.clock import get_utc_now
@@ -101,6 +103,12 @@ class Phone(httpx2.Client):
 
 def receive_event(socket):
     return json.loads(socket.recv(WAIT_TIMEOUT_SECONDS))
+
+
+def receive_close_code(socket):
+    with pytest.raises(ConnectionClosed) as closure:
+        receive_event(socket)
+    return closure.value.rcvd.code
 
 
 def get_refusal(response):

@@ -9,7 +9,6 @@ import uvicorn
 
 from nitida.app import create_app
 from nitida.resources import create_resources
-from nitida.settings import Settings
 
 WAIT_TIMEOUT_SECONDS = 30
 
@@ -33,7 +32,6 @@ def bind_free_port():
 @dataclass
 class Server:
     url: str
-    settings: Settings
 
 
 @contextmanager
@@ -46,7 +44,7 @@ def run_server(settings):
         thread.start()
         wait_until(lambda: server.started)
         try:
-            yield Server(url, settings)
+            yield Server(url)
         finally:
             server.should_exit = True
             thread.join(WAIT_TIMEOUT_SECONDS)

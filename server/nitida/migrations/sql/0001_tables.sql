@@ -7,7 +7,9 @@ CREATE TABLE workers (
     push_device_ids text[] NOT NULL DEFAULT '{}',
     active boolean NOT NULL DEFAULT true,
     CONSTRAINT workers_display_name_not_blank CHECK (display_name ~ '\S'),
-    CONSTRAINT workers_email_valid CHECK (btrim(email) ~ '^[^@\s,;:<>()"]+@[^@\s,;:<>()"]+$'),
+    CONSTRAINT workers_email_valid CHECK (
+        btrim(email) ~ '^[^@]+@[^@]+$' AND btrim(email) !~ '[][\s,;:<>()"\\]|=\?'
+    ),
     CONSTRAINT workers_locale_valid CHECK (locale IN ('fr', 'en', 'de', 'es', 'it', 'pt'))
 );
 CREATE UNIQUE INDEX workers_email_unique ON workers (lower(btrim(email)));

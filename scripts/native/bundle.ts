@@ -45,6 +45,7 @@ export function checkReleaseBundle(
     ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
     ...['--dev', 'false', '--minify', 'false', '--max-workers', '2'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+    ...['--assets-dest', outputDirectory],
   ]);
   checkBundleSources(sourceMapPath);
 

@@ -1,13 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { REPOSITORY_DIRECTORY, resolvePath } from './paths';
 
-/** Returns standard output; throws with standard error on a non-zero exit. */
+/** Returns standard output and forwards standard error; throws on a non-zero exit. */
 export function runCommand(executable: string, args: string[]): string {
   return execFileSync(executable, args, {
     cwd: REPOSITORY_DIRECTORY,
     encoding: 'utf8',
     maxBuffer: 64 * 1024 * 1024,
-    stdio: 'pipe',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 

@@ -36,7 +36,7 @@ export function createNativeServices(): Services {
   return {
     ...pushDependencies,
     calendar: createCalendarService(),
-    credentials: createCredentialService(AsyncStorage),
+    credentials: createCredentialService(),
     geolocation: createGeolocationService(),
     links: createLinkService(crashReports),
     locale: createLocaleService(),

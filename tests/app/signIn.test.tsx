@@ -118,7 +118,7 @@ describe('code step', () => {
     const { server } = await renderCodeStep();
     expect(screen.getByText(/Send a new code in 0:/)).toBeOnTheScreen();
     advanceClock(30_000);
-    await screen.findByText('Send a new code', {}, { timeout: 20_000 });
+    await screen.findByText('Send a new code');
 
     await pressButton('Send a new code');
 

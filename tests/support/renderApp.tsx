@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { createDevice } from '../../dev/standIns/device';
 import type { DeviceState } from '../../dev/standIns/deviceState';
 import type { Task } from '../../src/api/generated';
@@ -21,6 +21,9 @@ interface RenderAppOptions {
   services?: Partial<Services>;
   isSignedIn?: boolean;
 }
+
+// The default of 1 s is too short for `findBy` queries on a loaded machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const runtimes: Runtime[] = [];
 

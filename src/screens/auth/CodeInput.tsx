@@ -75,6 +75,8 @@ const useStyles = createStyleHook(theme => {
     input: {
       opacity: theme.opacities.invisibleControl,
       color: 'transparent',
+      // With tiny text, a tap on any box puts the caret after the last digit.
+      fontSize: 1,
       outlineStyle: 'solid',
       outlineWidth: 0,
     },

@@ -32,9 +32,11 @@ export function ProfileCard({ worker }: { worker: Worker }): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ tones, sizes, radii }) => ({
+const useStyles = createStyleHook(({ tones, sizes, radii, isCompact }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   avatar: {
+    // In a compact layout the e-mail address needs the whole width.
+    display: isCompact ? 'none' : 'flex',
     width: sizes.button,
     height: sizes.button,
     alignItems: 'center',

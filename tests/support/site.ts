@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { DeviceState } from '../../dev/standIns/deviceState';
+import type { AccessDetails, Task } from '../../src/api/generated';
+import { pressButton } from './interactions';
+import { renderApp } from './renderApp';
+import { createScriptedServer } from './scriptedServer';
+import { createTask } from './taskFactory';
+
+/** The sheet's ScrollView sets state once from an interval of this length. */
+const SHEET_POLL_INTERVAL_MS = 10;
+
+export const ACCESS_ROUTE = 'POST /tasks/:id/access';
+export const GRANT_LIFETIME_MS = 4 * 3_600_000;
+export const SECRETS = {
+  accessCode: '4821#',
+  wifiSsid: 'AlfamaLoft_5G',
+  wifiPassword: 'tejo-azul-1755',
+};
+
+export function createGrantResponse(overrides: Partial<AccessDetails> = {}) {
+  const expiresAt = new Date(Date.now() + GRANT_LIFETIME_MS).toISOString();
+  return {
+    status: 200,
+    body: { ...SECRETS, wifiSecurity: 'WPA', expiresAt, ...overrides },
+  };
+}
+
+export function createSiteServer(tasks: Task[]) {
+  const server = createScriptedServer(tasks);
+  server.setRoute(ACCESS_ROUTE, () => createGrantResponse());
+  return server;
+}
+
+/** Renders the app on the screen of an accepted task, 50 m from its property. */
+export async function renderTaskScreen(deviceState: Partial<DeviceState> = {}) {
+  const task = createTask({ status: 'accepted' });
+  const app = await renderApp({
+    server: createSiteServer([task]),
+    deviceState,
+  });
+  await pressButton(/Alfama River Loft/);
+  return app;
+}
+
+/** The sheet renders no children before its first layout event. */
+export async function openAccessSheet(): Promise<void> {
+  await pressButton('Open access');
+  const backdrop = screen.getByTestId('access-backdrop', {
+    includeHiddenElements: true,
+  });
+  await act(async () =>
+    fireEvent(backdrop, 'layout', {
+      nativeEvent: { layout: { width: 390, height: 844 } },
+    }),
+  );
+  await screen.findByTestId('access-sheet');
+  await act(
+    () => new Promise(resolve => setTimeout(resolve, SHEET_POLL_INTERVAL_MS)),
+  );
+}

@@ -1,5 +1,6 @@
 // Import this before an adapter: it replaces the native-only libraries.
 import { Platform } from 'react-native';
+import './mockState';
 
 jest.mock('@bam.tech/react-native-image-resizer', () =>
   require('./imageResizerMock'),

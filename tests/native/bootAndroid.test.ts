@@ -1,0 +1,3 @@
+import { describeBoot } from './bootScenario';
+
+describeBoot('android');

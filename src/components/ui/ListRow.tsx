@@ -97,7 +97,8 @@ export function ListRow({
             {content}
           </View>
         )}
-        {trailing}
+        {/* The wrapper centers iOS's Switch, which aligns itself to the top. */}
+        {trailing ? <View>{trailing}</View> : null}
       </View>
     </View>
   );

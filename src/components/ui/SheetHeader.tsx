@@ -41,6 +41,6 @@ export function SheetHeader({
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, justifyContent: 'center' },
 }));

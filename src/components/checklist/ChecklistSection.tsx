@@ -36,7 +36,7 @@ const ChecklistRow = memo(function ChecklistRowContent({
       iconColor={isChecked && isEditable ? 'primary' : 'textMuted'}
       label={item.text}
       labelColor={isChecked ? 'textMuted' : 'text'}
-      value={item.required && !isChecked ? t('required') : undefined}
+      value={item.required ? t('required') : undefined}
       hasChevron={false}
       onPress={isEditable ? toggleItem : undefined}
       trailing={<ReferencePhoto item={item} />}

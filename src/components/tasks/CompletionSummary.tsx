@@ -6,8 +6,7 @@ import { getTimeSpentMs } from '../../domain/taskTimes';
 import { useClockValue } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { TaskView } from '../../sync/tasks/taskView';
-import { Banner, Card } from '../ui';
-import { FactTiles } from './FactTiles';
+import { Banner, ListGroup, ListRow } from '../ui';
 import { FailedItemsBanner } from './FailedItemsBanner';
 
 function SendStatusBanner({ task }: { task: TaskView }): ReactElement {
@@ -54,30 +53,30 @@ export function CompletionSummary({ task }: { task: TaskView }): ReactElement {
   return (
     <>
       <SendStatusBanner task={task} />
-      <Card>
-        <FactTiles
-          facts={[
-            {
-              icon: 'timer-outline',
-              label: t('timeSpent'),
-              value: timeSpentMs === null ? null : formatDuration(timeSpentMs),
-            },
-            {
-              icon: 'camera-outline',
-              label: t('completed.photos'),
-              value: task.photos.length,
-            },
-            {
-              icon: 'format-list-checks',
-              label: t('checklist:title'),
-              value:
-                progress.total > 0
-                  ? t('common:countOfTotal', { ...progress })
-                  : null,
-            },
-          ]}
+      <ListGroup>
+        {timeSpentMs !== null && (
+          <ListRow
+            icon="timer-outline"
+            label={t('timeSpent')}
+            value={formatDuration(timeSpentMs)}
+            valueColor="text"
+          />
+        )}
+        <ListRow
+          icon="camera-outline"
+          label={t('completed.photos')}
+          value={String(task.photos.length)}
+          valueColor="text"
         />
-      </Card>
+        {progress.total > 0 && (
+          <ListRow
+            icon="format-list-checks"
+            label={t('checklist:title')}
+            value={t('common:countOfTotal', { ...progress })}
+            valueColor="text"
+          />
+        )}
+      </ListGroup>
     </>
   );
 }

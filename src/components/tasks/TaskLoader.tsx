@@ -17,13 +17,17 @@ interface TaskLoaderProps {
   children: (task: TaskView) => ReactElement;
 }
 
-/** Removes every route of `taskId`, and keeps the routes above and below them. */
+/** Removes the routes of `taskId`, except an open problem report, which can still be sent. */
 function closeTaskScreens(navigation: AppNavigation, taskId: string): void {
   navigation.dispatch(state => {
-    const routes = state.routes.filter(
-      ({ params }) =>
-        !(params && 'taskId' in params && params.taskId === taskId),
+    const isReportOpen = state.routes.some(
+      ({ name }) => name === 'ReportProblem',
     );
+    const keptNames = isReportOpen ? ['ReportProblem', 'PhotoViewer'] : [];
+    const routes = state.routes.filter(({ name, params }) => {
+      const isOfTask = params && 'taskId' in params && params.taskId === taskId;
+      return !isOfTask || keptNames.includes(name);
+    });
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
   });
 }

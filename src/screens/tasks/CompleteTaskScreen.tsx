@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CompletionChecks } from '../../components/tasks/CompletionChecks';
 import { FailedItemsBanner } from '../../components/tasks/FailedItemsBanner';
 import { TaskLoader } from '../../components/tasks/TaskLoader';
-import { AppText, Button, Screen, StateMessage } from '../../components/ui';
+import { Button, IconLabel, Screen, StateMessage } from '../../components/ui';
 import {
   getMissingPhotoKinds,
   getUncheckedRequiredItems,
@@ -80,9 +81,10 @@ function CompleteTask({ task }: { task: TaskView }): ReactElement {
       />
       <FailedItemsBanner count={task.failedCount} />
       <CompletionChecks task={task} />
-      <AppText variant="small" color="textMuted" isCentered>
-        {`${t('confirm.photosNote')} ${t('confirm.accessNote')}`}
-      </AppText>
+      <View style={styles.notes}>
+        <IconLabel icon="image-lock-outline" label={t('confirm.photosNote')} />
+        <IconLabel icon="key-outline" label={t('confirm.accessNote')} />
+      </View>
     </Screen>
   );
 }
@@ -102,4 +104,5 @@ const useStyles = createStyleHook(({ spacing, isCompact }) => ({
     paddingTop: isCompact ? 0 : spacing.xl,
     paddingBottom: spacing.sm,
   },
+  notes: { gap: spacing.sm, padding: spacing.xs },
 }));

@@ -84,7 +84,7 @@ export const tasks = {
   completed: {
     title: 'Gute Arbeit!',
     sent: 'Erledigt und alles gesendet',
-    unsent: 'Erledigt, bis zum Senden auf deinem Handy gespeichert',
+    unsent: 'Erledigt, wird noch gesendet',
     unsentPhotos_one: 'Erledigt, noch 1 Foto zu senden',
     unsentPhotos_other: 'Erledigt, noch {{count}} Fotos zu senden',
     photos: 'Fotos',

@@ -84,7 +84,7 @@ export const tasks = {
   completed: {
     title: 'Nice work!',
     sent: 'Completed, and everything is sent',
-    unsent: "Completed, saved on your phone until it's sent",
+    unsent: 'Completed, waiting to be sent',
     unsentPhotos_one: 'Completed, 1 photo still to send',
     unsentPhotos_other: 'Completed, {{count}} photos still to send',
     photos: 'Photos',

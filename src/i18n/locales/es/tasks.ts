@@ -85,7 +85,7 @@ export const tasks = {
   completed: {
     title: '¡Buen trabajo!',
     sent: 'Terminada y todo enviado',
-    unsent: 'Terminada, guardada en tu móvil hasta que se envíe',
+    unsent: 'Terminada, pendiente de envío',
     unsentPhotos_one: 'Terminada, 1 foto por enviar',
     unsentPhotos_other: 'Terminada, {{count}} fotos por enviar',
     photos: 'Fotos',

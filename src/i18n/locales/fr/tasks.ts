@@ -87,7 +87,7 @@ export const tasks = {
   completed: {
     title: 'Beau travail !',
     sent: 'Terminée, et tout est envoyé',
-    unsent: 'Terminée, gardée sur votre téléphone jusqu’à l’envoi',
+    unsent: 'Terminée, en attente d’envoi',
     unsentPhotos_one: 'Terminée, {{count}} photo reste à envoyer',
     unsentPhotos_other: 'Terminée, {{count}} photos restent à envoyer',
     photos: 'Photos',

@@ -85,7 +85,7 @@ export const tasks = {
   completed: {
     title: 'Ottimo lavoro!',
     sent: 'Completato, è stato inviato tutto',
-    unsent: 'Completato, salvato sul telefono fino all’invio',
+    unsent: 'Completato, in attesa di invio',
     unsentPhotos_one: 'Completato, 1 foto da inviare',
     unsentPhotos_other: 'Completato, {{count}} foto da inviare',
     photos: 'Foto',

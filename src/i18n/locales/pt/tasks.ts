@@ -86,7 +86,7 @@ export const tasks = {
   completed: {
     title: 'Bom trabalho!',
     sent: 'Concluída e tudo enviado',
-    unsent: 'Concluída, guardada no telemóvel até ser enviada',
+    unsent: 'Concluída, a aguardar envio',
     unsentPhotos_one: 'Concluída, 1 foto por enviar',
     unsentPhotos_other: 'Concluída, {{count}} fotos por enviar',
     photos: 'Fotos',

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../context/SessionContext';
+import { getTaskTab } from '../../domain/taskTabs';
 import { useTaskOpener } from '../../hooks/useTaskOpener';
 import type { TaskAlert } from '../../sync/push/taskAlert';
 import { parseTaskLink } from '../../sync/push/taskLinks';
@@ -12,7 +13,7 @@ import { NotificationBanner } from './NotificationBanner';
  * while signed out continues after sign-in.
  */
 export function NotificationHost(): ReactElement | null {
-  const { notifier, services } = useSession();
+  const { clock, notifier, services, tasks } = useSession();
   const { isTaskOpen, openTab, openTask } = useTaskOpener();
   const alert = useStore(notifier.banners, alerts => alerts[0]);
 
@@ -42,13 +43,20 @@ export function NotificationHost(): ReactElement | null {
     }
   }, [alert, isRedundant, notifier]);
 
-  function openAlert({ id, payload }: TaskAlert): void {
+  function openAlert({ id, payload, statusByTaskId }: TaskAlert): void {
     notifier.dismissBanner(id);
     if (payload) {
       openTask(payload.taskId);
-    } else {
-      openTab('Today');
+      return;
     }
+    const hasTaskToday = tasks
+      .getState()
+      .tasks.some(
+        task =>
+          task.id in statusByTaskId &&
+          getTaskTab(task, clock.getTime()) === 'today',
+      );
+    openTab(hasTaskToday ? 'Today' : 'Upcoming');
   }
 
   if (!alert || isRedundant) {

@@ -1,20 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { useSession } from '../../context/SessionContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { createErrorHandler } from '../../sync/errorReporting';
-import type { RecordFormat } from '../../sync/storage/recordStorage';
+import { PROMPT_DISMISSAL_FORMAT } from '../../sync/push/promptDismissal';
 import { createStyleHook, useTheme } from '../../theme';
 import { AppText, Icon, IconButton, Touchable } from '../ui';
-
-const DISMISSAL_FORMAT: RecordFormat<boolean> = {
-  name: 'isNotificationPromptDismissed',
-  version: 1,
-  schema: z.boolean(),
-  initialValue: false,
-};
 
 /** Gives the reason for notifications before the OS asks, which it does only once. */
 export function NotificationPrompt(): ReactElement | null {
@@ -23,7 +15,7 @@ export function NotificationPrompt(): ReactElement | null {
   const styles = useStyles();
   const { records, services, worker } = useSession();
   const { permission, requestPermission } = useNotificationPermission();
-  const dismissal = records.getRecord(DISMISSAL_FORMAT, worker.id);
+  const dismissal = records.getRecord(PROMPT_DISMISSAL_FORMAT, worker.id);
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {

@@ -35,6 +35,7 @@ export function NotificationSettingsRows(): ReactElement {
           description={t('settings.offHint')}
           value={t('settings.turnOn')}
           valueColor="primary"
+          hasChevron={false}
           onPress={
             permission === 'denied'
               ? openNotificationSettings
@@ -57,6 +58,7 @@ export function NotificationSettingsRows(): ReactElement {
           description={t('settings.batteryHint')}
           value={t('settings.turnOff')}
           valueColor="primary"
+          hasChevron={false}
           onPress={() =>
             void background.openBatterySettings().catch(showOpenFailure)
           }

@@ -4,17 +4,22 @@ import { createMutex } from '../concurrency';
 import { createErrorHandler } from '../errorReporting';
 import type { SessionCore } from '../sessionCore';
 import type { RecordFormat } from '../storage/recordStorage';
-import { isRemoval, type TaskAlert } from './taskAlert';
+import {
+  type AlertTask,
+  isAlertStale,
+  isRemoval,
+  type TaskAlert,
+} from './taskAlert';
 
 const zDisplayedAlert = z.object({
   id: z.string(),
   statusByTaskId: z.record(z.string(), zTaskStatus),
 });
 
-export type DisplayedAlert = z.infer<typeof zDisplayedAlert>;
+type DisplayedAlert = z.infer<typeof zDisplayedAlert>;
 
 // Stored, because a notification outlives the process that displayed it.
-const DISPLAYED_ALERTS_FORMAT: RecordFormat<DisplayedAlert[]> = {
+export const DISPLAYED_ALERTS_FORMAT: RecordFormat<DisplayedAlert[]> = {
   name: 'displayedAlerts',
   version: 1,
   schema: z.array(zDisplayedAlert),
@@ -24,7 +29,8 @@ const DISPLAYED_ALERTS_FORMAT: RecordFormat<DisplayedAlert[]> = {
 /** The worker's OS notifications. Calls take effect in order and never reject. */
 export interface NotificationTray {
   displayAlert(alert: TaskAlert): Promise<void>;
-  withdrawAlerts(predicate: (alert: DisplayedAlert) => boolean): Promise<void>;
+  withdrawAlert(alertId: string): Promise<void>;
+  withdrawStaleAlerts(tasksById: ReadonlyMap<string, AlertTask>): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -42,6 +48,15 @@ export function createNotificationTray({
     );
   }
 
+  async function cancelAlert(alertId: string): Promise<void> {
+    await notifications.cancelNotification(alertId);
+    await record.update(alerts =>
+      alerts.some(({ id }) => id === alertId)
+        ? alerts.filter(({ id }) => id !== alertId)
+        : alerts,
+    );
+  }
+
   return {
     displayAlert: ({ type, statusByTaskId, ...notification }) =>
       runOperation(async () => {
@@ -54,17 +69,15 @@ export function createNotificationTray({
         ]);
       }),
 
-    withdrawAlerts: predicate =>
+    withdrawAlert: alertId => runOperation(() => cancelAlert(alertId)),
+
+    withdrawStaleAlerts: tasksById =>
       runOperation(async () => {
         await record.load();
-        const withdrawn = record.getState().filter(predicate);
-        if (withdrawn.length > 0) {
-          await Promise.all(
-            withdrawn.map(({ id }) => notifications.cancelNotification(id)),
-          );
-          await record.update(alerts =>
-            alerts.filter(alert => !withdrawn.includes(alert)),
-          );
+        for (const alert of record.getState()) {
+          if (isAlertStale(alert, tasksById)) {
+            await cancelAlert(alert.id);
+          }
         }
       }),
 

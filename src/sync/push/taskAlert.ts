@@ -8,6 +8,11 @@ const MAX_LISTED_NAME_COUNT = 3;
 
 type ChangeType = TaskChange['type'];
 
+export type AlertTask = Pick<
+  Task,
+  'id' | 'property' | 'status' | 'windowEnd' | 'windowStart'
+>;
+
 /** One type of change to one or more tasks: an OS notification or an in-app banner. */
 export interface TaskAlert extends LocalNotification {
   type: ChangeType;
@@ -22,14 +27,14 @@ export function isRemoval(type: ChangeType): boolean {
 /** True once each of the alert's tasks has progressed or left the list. */
 export function isAlertStale(
   { statusByTaskId }: Pick<TaskAlert, 'statusByTaskId'>,
-  tasksById: ReadonlyMap<string, { status: TaskStatus }>,
+  tasksById: ReadonlyMap<string, AlertTask>,
 ): boolean {
   return Object.entries(statusByTaskId).every(
     ([taskId, status]) => tasksById.get(taskId)?.status !== status,
   );
 }
 
-function listPropertyNames(tasks: Task[]): string {
+function listPropertyNames(tasks: AlertTask[]): string {
   const names = [...new Set(tasks.map(task => task.property.name))];
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   return names.length > MAX_LISTED_NAME_COUNT
@@ -41,7 +46,7 @@ function listPropertyNames(tasks: Task[]): string {
 export function createTaskAlert(
   { i18n, services }: Pick<DeviceContext, 'i18n' | 'services'>,
   type: ChangeType,
-  tasks: Task[],
+  tasks: AlertTask[],
 ): TaskAlert {
   const t = i18n.getFixedT(null, 'notifications');
   const common = {

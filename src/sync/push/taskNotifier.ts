@@ -1,13 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import type { Task } from '../../api/generated';
 import type { SessionCore } from '../sessionCore';
 import type { ReadonlyStore } from '../storage/recordStorage';
 import type { TaskChange } from '../tasks/taskChanges';
+import { createNotificationTray } from './notificationTray';
 import {
-  createNotificationTray,
-  type DisplayedAlert,
-} from './notificationTray';
-import {
+  type AlertTask,
   createTaskAlert,
   isAlertStale,
   isRemoval,
@@ -44,39 +41,38 @@ export function createTaskNotifier(core: SessionCore): TaskNotifier {
     removeBanners(({ id }) => id === alertId);
   }
 
-  function withdrawAlerts(predicate: (alert: DisplayedAlert) => boolean): void {
-    removeBanners(predicate);
-    void tray.withdrawAlerts(predicate);
+  function withdrawAlert(alertId: string): void {
+    dismissBanner(alertId);
+    void tray.withdrawAlert(alertId);
   }
 
   function showAlert(alert: TaskAlert): void {
-    withdrawAlerts(({ id }) => id === alert.id);
     if (core.services.appState.getStatus() !== 'active') {
+      dismissBanner(alert.id);
       void tray.displayAlert(alert);
-    } else if (!isRemoval(alert.type)) {
-      // In the app, a removal has its own toast.
+      return;
+    }
+    withdrawAlert(alert.id);
+    // In the app, a removal has its own toast.
+    if (!isRemoval(alert.type)) {
       banners.setState(alerts => [...alerts, alert], true);
     }
   }
 
-  function findUnacceptedTasks({ statusByTaskId }: TaskAlert): Task[] {
-    const { tasksById } = core.tasks.getState();
-    return Object.keys(statusByTaskId)
-      .filter(taskId => tasksById.get(taskId)?.status === 'assigned')
-      .flatMap(taskId => core.cache.findTask(taskId) ?? []);
-  }
-
-  function showAssignments(newTasks: Task[]): void {
+  function showAssignments(newTasks: AlertTask[]): void {
     const time = Date.now();
     let tasks = newTasks;
     if (lastAssignment && time - lastAssignment.time < BATCH_INTERVAL_MS) {
       const previous = lastAssignment.alert;
-      const earlierTasks = findUnacceptedTasks(previous).filter(
-        task => !newTasks.some(({ id }) => id === task.id),
-      );
+      const earlierTasks = core.tasks
+        .getState()
+        .tasks.filter(
+          ({ id, status }) =>
+            status === 'assigned' && id in previous.statusByTaskId,
+        );
       if (earlierTasks.length > 0) {
-        withdrawAlerts(({ id }) => id === previous.id);
-        tasks = [...earlierTasks, ...newTasks];
+        withdrawAlert(previous.id);
+        tasks = [...new Set([...earlierTasks, ...newTasks])];
       }
     }
     lastAssignment = { alert: createTaskAlert(core, 'assigned', tasks), time };
@@ -84,29 +80,26 @@ export function createTaskNotifier(core: SessionCore): TaskNotifier {
   }
 
   function handleChanges(changes: TaskChange[]): void {
+    // These include the worker's unsent progress, which decides when an alert is stale.
+    const { tasksById } = core.tasks.getState();
     for (const type of new Set(changes.map(change => change.type))) {
       const tasks = changes
         .filter(change => change.type === type)
-        .map(({ task }) => task);
+        .map(({ task }) => tasksById.get(task.id) ?? task);
       if (type === 'assigned') {
         showAssignments(tasks);
       } else {
-        // With the worker's unsent progress, which decides when the alert is stale.
-        const { tasksById } = core.tasks.getState();
-        const currentTasks = tasks.map(task => ({
-          ...task,
-          status: tasksById.get(task.id)?.status ?? task.status,
-        }));
-        showAlert(createTaskAlert(core, type, currentTasks));
+        showAlert(createTaskAlert(core, type, tasks));
       }
     }
   }
 
   const subscriptions = [
     core.changes.subscribe(handleChanges),
-    core.tasks.subscribe(({ tasksById }) =>
-      withdrawAlerts(alert => isAlertStale(alert, tasksById)),
-    ),
+    core.tasks.subscribe(({ tasksById }) => {
+      removeBanners(alert => isAlertStale(alert, tasksById));
+      void tray.withdrawStaleAlerts(tasksById);
+    }),
   ];
 
   return {

@@ -2,6 +2,7 @@ import { ACCOUNT_FORMAT } from '../account/accountRecord';
 import { CAPTURE_FORMAT } from '../photos/photoCapture';
 import { PREFERENCES_FORMAT } from '../preferences';
 import { DISPLAYED_ALERTS_FORMAT } from '../push/notificationTray';
+import { PROMPT_DISMISSAL_FORMAT } from '../push/promptDismissal';
 import { QUEUE_FORMAT } from '../queue/pendingQueue';
 import { DRAFTS_FORMAT } from '../reports/reportDrafts';
 import { CLOCK_FORMAT } from '../serverClock';
@@ -20,6 +21,7 @@ it.each([
   DRAFTS_FORMAT,
   EVENT_LINKS_FORMAT,
   PREFERENCES_FORMAT,
+  PROMPT_DISMISSAL_FORMAT,
   QUEUE_FORMAT,
   TASK_LIST_FORMAT,
   WIFI_OWNER_FORMAT,

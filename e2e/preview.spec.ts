@@ -98,6 +98,7 @@ test('re-seeding returns the phone to the sign-in screen', async ({ page }) => {
   await signInWithGuide(page);
 
   await openTab(page, 'Back office');
+  page.once('dialog', dialog => dialog.accept());
   await page
     .getByRole('button', { name: 'Erase everything and re-seed' })
     .click();

@@ -5,11 +5,7 @@ export type IconName = keyof typeof glyphs;
 
 export function Icon({ name }: { name: IconName }): ReactElement {
   return (
-    <span
-      className="icon"
-      style={{ font: '1.25em/1 MaterialDesignIcons' }}
-      aria-hidden
-    >
+    <span className="icon" aria-hidden>
       {String.fromCodePoint(glyphs[name])}
     </span>
   );

@@ -7,7 +7,7 @@
   color-scheme: light dark;
   --font: Inter, Roboto, system-ui, sans-serif;
   --status-bar-height: 44px;
-  --home-indicator-height: 20px;
+  --home-indicator-height: 28px;
   --page: light-dark(#e4e9f2, #0a0d14);
   --background: light-dark(#f4f6fa, #11141d);
   --card: light-dark(#ffffff, #1a202c);
@@ -34,4 +34,8 @@ body,
 
 body {
   font-family: var(--font);
+}
+
+.icon {
+  font: 1.25em/1 MaterialDesignIcons;
 }

@@ -1,3 +1,4 @@
+import type { DatabaseError } from 'pg';
 import type { BackOffice } from '../backend/backOffice';
 import type { TaskRow } from '../backend/rows';
 import { addMinutes } from '../backend/time';
@@ -6,6 +7,7 @@ import { PROPERTIES, type PropertyKey } from './properties';
 import { listScheduledTasks, type ScheduledTask } from './schedule';
 import { WORKERS } from './workers';
 
+const DEADLOCK_DETECTED = '40P01';
 /** The items that are ticked on the task in progress, by sort order. */
 const TICKED_SORT_ORDERS = [0, 1, 2, 3, 6, 7, 8];
 
@@ -101,12 +103,24 @@ export async function seedEmptyDatabase(backOffice: BackOffice): Promise<void> {
   }
 }
 
-/** Deletes every row, including sessions and rate limits, and seeds again. */
-export async function reseedDatabase(backOffice: BackOffice): Promise<void> {
+async function truncateTables(backOffice: BackOffice): Promise<void> {
   const [tables] = await backOffice.runQuery<{ names: string }>(
     `SELECT string_agg(quote_ident(tablename), ', ') AS names FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> 'alembic_version'`,
   );
-  await backOffice.runQuery(`TRUNCATE ${tables!.names}`);
+  try {
+    await backOffice.runQuery(`TRUNCATE ${tables!.names}`);
+  } catch (error) {
+    // The server's jobs lock the same tables in another order.
+    if ((error as DatabaseError).code !== DEADLOCK_DETECTED) {
+      throw error;
+    }
+    await truncateTables(backOffice);
+  }
+}
+
+/** Deletes every row, including sessions and rate limits, and seeds again. */
+export async function reseedDatabase(backOffice: BackOffice): Promise<void> {
+  await truncateTables(backOffice);
   await seedDatabase(backOffice);
 }

@@ -13,7 +13,10 @@ function fetchHealthStatus(page: Page) {
 function openSocket(page: Page, token: string) {
   return page.evaluateHandle(async sessionToken => {
     const socket = new WebSocket('/api/events');
-    await new Promise(resolve => (socket.onopen = socket.onclose = resolve));
+    await new Promise(resolve => {
+      socket.onopen = resolve;
+      socket.onclose = resolve;
+    });
     if (socket.readyState === WebSocket.OPEN) {
       socket.send(JSON.stringify({ token: sessionToken }));
     }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { killApp } from '../../standIns/device';
 import { erasePhone } from '../erasePhone';
 import type { OverviewTask } from '../protocol';
 import { Card, EntryList, Select } from './controls';
@@ -99,8 +100,12 @@ export function BackOfficeTab(): ReactElement {
   const workerId = worker?.id ?? '';
 
   async function resetEverything(): Promise<void> {
-    await sendCommand({ type: 'reseed' });
-    await erasePhone(device);
+    // eslint-disable-next-line no-alert -- This page runs only in a browser.
+    if (confirm('Erase the database and the phone, and seed again?')) {
+      killApp(device);
+      await sendCommand({ type: 'reseed' });
+      await erasePhone(device);
+    }
   }
 
   return (

@@ -13,7 +13,7 @@ body * {
   scrollbar-width: none;
 }
 
-body :not([style*='MaterialDesignIcons']) {
+body :not(.icon, [style*='MaterialDesignIcons']) {
   font-family: var(--font) !important;
 }
 

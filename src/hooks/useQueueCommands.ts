@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/SessionContext';
-import { useToast } from './useToast';
+import { useSaveErrorHandler } from './useSaveErrorHandler';
 
 interface QueueCommands {
   retryActions: (actionIds: readonly string[]) => void;
@@ -9,19 +8,18 @@ interface QueueCommands {
 
 /** Retry and Discard for failed photos and reports. A failed write shows a toast. */
 export function useQueueCommands(): QueueCommands {
-  const { t } = useTranslation();
   const { commands } = useSession();
-  const { showToast } = useToast();
-
-  function reportFailure(writes: Promise<void>[]): void {
-    Promise.all(writes).catch(() =>
-      showToast({ message: t('saveFailed'), icon: 'alert-circle-outline' }),
-    );
-  }
-
+  const handleSaveError = useSaveErrorHandler('change_queue');
   return {
-    retryActions: ids => reportFailure(ids.map(id => commands.retryAction(id))),
-    discardActions: ids =>
-      reportFailure(ids.map(id => commands.discardAction(id))),
+    retryActions(ids) {
+      Promise.all(ids.map(id => commands.retryAction(id))).catch(
+        handleSaveError,
+      );
+    },
+    discardActions(ids) {
+      Promise.all(ids.map(id => commands.discardAction(id))).catch(
+        handleSaveError,
+      );
+    },
   };
 }

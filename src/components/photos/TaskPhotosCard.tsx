@@ -5,18 +5,15 @@ import { zPhotoKind } from '../../api/generated/zod.gen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { createStyleHook } from '../../theme';
-import { AppText, Banner, Button, Card, CardHeader } from '../ui';
+import { AppText, Button, Card, CardHeader } from '../ui';
 import { AddPhotoButton } from './AddPhotoButton';
 import { PhotoStrip } from './PhotoStrip';
 
 export function TaskPhotosCard({ task }: { task: TaskView }): ReactElement {
-  const { t } = useTranslation(['photos', 'common', 'sync']);
+  const { t } = useTranslation(['photos', 'common']);
   const navigation = useAppNavigation();
   const styles = useStyles();
   const hasContent = task.canAddPhotos || task.photos.length > 0;
-  const failedCount = task.photos.filter(
-    photo => photo.uploadState === 'failed',
-  ).length;
 
   function openPhotoCapture(): void {
     navigation.navigate('PhotoCapture', { taskId: task.id });
@@ -63,14 +60,6 @@ export function TaskPhotosCard({ task }: { task: TaskView }): ReactElement {
             </View>
           );
         })}
-      {failedCount > 0 && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          message={t('sync:photosFailed', { count: failedCount })}
-          action={{ label: t('sync:details'), onPress: openPhotoCapture }}
-        />
-      )}
     </Card>
   );
 }

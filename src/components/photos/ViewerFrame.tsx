@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
@@ -23,6 +24,7 @@ export function ViewerFrame({
 }: ViewerFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top,
@@ -32,7 +34,7 @@ export function ViewerFrame({
   };
   return (
     <View onAccessibilityEscape={onClose} style={[styles.frame, padding]}>
-      <StatusBar barStyle="light-content" />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.header}>
         <IconButton
           icon="close"

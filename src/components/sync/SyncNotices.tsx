@@ -10,7 +10,10 @@ export function SyncNotices(): null {
   const toastStore = useToastStore();
   const navigation = useAppNavigation();
   // This function follows the current language, so a switch restarts no effect.
-  const t = useMemo(() => session.i18n.getFixedT(null, 'sync'), [session]);
+  const t = useMemo(
+    () => session.i18n.getFixedT(null, ['sync', 'tasks']),
+    [session],
+  );
 
   useEffect(
     () =>

@@ -1,5 +1,9 @@
 import type { TFunction } from 'i18next';
-import type { ToastOptions, ToastStore } from '../../context/toastStore';
+import {
+  getToastText,
+  type ToastOptions,
+  type ToastStore,
+} from '../../context/toastStore';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { createErrorHandler } from '../../sync/errorReporting';
 import { isContent, type PendingContent } from '../../sync/queue/pendingAction';
@@ -24,7 +28,7 @@ const NOTICE_ICONS = {
 interface NoticeToastOptions {
   session: SessionCore;
   toastStore: ToastStore;
-  t: TFunction<'sync'>;
+  t: TFunction<['sync', 'tasks']>;
   openSyncStatus: () => void;
 }
 
@@ -52,19 +56,18 @@ export function subscribeToNotices({
       notice.reason in NOTICE_ICONS
         ? (notice.reason as keyof typeof NOTICE_ICONS)
         : 'other';
-    const hasStrandedPhotos =
-      (key === 'cancelled' || key === 'reassigned') &&
-      queue
-        .getState()
-        .actions.some(
-          ({ taskId, action }) =>
-            taskId === notice.taskId && action === 'upload_photo',
-        );
+    const isRemoval = key === 'cancelled' || key === 'reassigned';
+    const hasUnsentPhotos = queue
+      .getState()
+      .actions.some(
+        ({ taskId, action }) =>
+          taskId === notice.taskId && action === 'upload_photo',
+      );
     return {
-      message: t(`notice.${key}`),
+      message: isRemoval ? t(`tasks:removal.${key}`) : t(`notice.${key}`),
       detail: notice.propertyName,
       icon: NOTICE_ICONS[key],
-      action: hasStrandedPhotos ? detailsAction : undefined,
+      action: isRemoval && hasUnsentPhotos ? detailsAction : undefined,
     };
   }
 
@@ -84,8 +87,8 @@ export function subscribeToNotices({
       return;
     }
     const toast = createNoticeToast(notice);
-    // The store would replace a visible toast that has the same message.
-    if (!toasts.some(({ message }) => message === toast.message)) {
+    // The store would replace a visible toast that has the same text.
+    if (!toasts.some(other => getToastText(other) === getToastText(toast))) {
       shownNoticeIds.add(notice.id);
       showToast(toast);
       queue

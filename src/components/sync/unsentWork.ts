@@ -47,7 +47,7 @@ export function getUnsentWork(
   return {
     changes: groupItems(
       actions.filter(action => !isContent(action)),
-      action => action.action as ChangeType,
+      action => action.action,
     ).map(([type, group]) => ({
       type,
       count: group.length,

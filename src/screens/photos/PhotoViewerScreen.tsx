@@ -7,15 +7,17 @@ import { ViewerFrame } from '../../components/photos/ViewerFrame';
 import { ConfirmDialog, IconButton, ToastOutlet } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useToast } from '../../hooks/useToast';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { useViewerPhotos, type ViewerPhoto } from './useViewerPhotos';
 import { ViewerControls } from './ViewerControls';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function PhotoViewerScreen(): ReactElement | null {
   const { t } = useTranslation(['photos', 'sync', 'common']);
   const { formatTimestamp } = useFormatter();
-  const { showToast } = useToast();
+  const handleSaveError = useSaveErrorHandler('delete_photo');
   const { clock, photoLoader } = useSession();
   const { taskId, photoId } = useRouteParams<'PhotoViewer'>();
   const navigation = useAppNavigation();
@@ -68,18 +70,13 @@ export function PhotoViewerScreen(): ReactElement | null {
   function confirmDeletion(): void {
     setPhotoToDelete(null);
     selectIndex(index);
-    photoToDelete?.deletePhoto?.().catch(() =>
-      showToast({
-        message: t('common:saveFailed'),
-        icon: 'alert-circle-outline',
-      }),
-    );
+    photoToDelete?.deletePhoto?.().catch(handleSaveError);
   }
 
   const position = t('common:countOfTotal', {
     current: getNumberInKind(photo),
     total: photos.filter(({ kind }) => kind === photo.kind).length,
-  });
+  }).replaceAll(' ', NO_BREAK_SPACE);
 
   return (
     <ViewerFrame

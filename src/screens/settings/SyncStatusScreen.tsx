@@ -8,8 +8,9 @@ import { Banner, Button, Screen, StateMessage } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useQueueCommands } from '../../hooks/useQueueCommands';
 import { useToast } from '../../hooks/useToast';
-import { groupActionsByTask } from '../../sync/queue/pendingAction';
+import { groupActionsByTask, isContent } from '../../sync/queue/pendingAction';
 import { QUEUE_FORMAT } from '../../sync/queue/pendingQueue';
 
 function useHasUnreadableWork(): boolean {
@@ -30,9 +31,10 @@ export function SyncStatusScreen(): ReactElement {
   const { queue, cache, clock, connection, synchronize } = useSession();
   const actions = useStore(queue, state => state.actions);
   const syncedAt = useStore(cache, state => state.syncedAt);
+  const { retryActions } = useQueueCommands();
   const isOffline = useIsOffline();
   const hasUnreadableWork = useHasUnreadableWork();
-  const retry = useMutation({
+  const synchronization = useMutation({
     mutationFn: synchronize,
     networkMode: 'always',
     onSuccess() {
@@ -43,12 +45,20 @@ export function SyncStatusScreen(): ReactElement {
   });
   const isEmpty = actions.length === 0;
 
+  function retryAll(): void {
+    const failures = actions
+      .filter(isContent)
+      .filter(({ failure }) => failure !== null);
+    retryActions(failures.map(({ id }) => id));
+    synchronization.mutate();
+  }
+
   const footer = !isEmpty && (
     <Button
       icon="refresh"
       label={t('retryNow')}
-      isBusy={retry.isPending}
-      onPress={() => retry.mutate()}
+      isBusy={synchronization.isPending}
+      onPress={retryAll}
     />
   );
 

@@ -8,7 +8,7 @@ export const sync = {
   stillOffline: 'Noch keine Verbindung. Wir versuchen es weiter.',
   unreadableWork:
     'Ein Teil der gespeicherten Arbeit war nicht lesbar und wurde nicht gesendet. Prüfe deine letzten Aufgaben und sag der Einsatzleitung Bescheid.',
-  retryNow: 'Jetzt erneut versuchen',
+  retryNow: 'Jetzt senden',
   details: 'Details',
   discard: 'Verwerfen',
   sending: 'Wird gesendet',
@@ -72,8 +72,6 @@ export const sync = {
       'Es wurde nicht angenommen. Versuch es erneut und sag der Einsatzleitung Bescheid, wenn es wieder passiert.',
   },
   notice: {
-    cancelled: 'Aufgabe storniert',
-    reassigned: 'Aufgabe an jemand anderen vergeben',
     invalid_transition:
       'Die Aufgabe wurde inzwischen geändert, dein letzter Schritt wurde zurückgesetzt',
     wrong_task_status:

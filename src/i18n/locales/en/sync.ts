@@ -69,8 +69,6 @@ export const sync = {
       "It wasn't accepted. Retry, and tell your coordinator if it happens again.",
   },
   notice: {
-    cancelled: 'Task cancelled',
-    reassigned: 'Task given to someone else',
     invalid_transition:
       'The task was changed in the meantime, so your last step was undone',
     wrong_task_status:

@@ -15,7 +15,7 @@ export const sync = {
   sendState: {
     uploaded: 'Enviado',
     pending: 'En espera',
-    failed: 'Sin enviar',
+    failed: 'No enviado',
   },
   removedTask: 'Tarea que ya no está en tu lista',
   drafts: 'Avisos sin terminar',
@@ -67,8 +67,6 @@ export const sync = {
       'No se aceptó. Reinténtalo y avisa a tu coordinador si vuelve a pasar.',
   },
   notice: {
-    cancelled: 'Tarea cancelada',
-    reassigned: 'Tarea asignada a otra persona',
     invalid_transition: 'La tarea ha cambiado y se deshizo tu último paso',
     wrong_task_status:
       'El estado de la tarea cambió y se deshizo tu último cambio',

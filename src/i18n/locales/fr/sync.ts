@@ -8,7 +8,7 @@ export const sync = {
   stillOffline: 'Toujours pas de réseau. Les essais continuent.',
   unreadableWork:
     'Une partie du travail enregistré sur ce téléphone est illisible et n’a pas été envoyée. Vérifiez vos dernières tâches et prévenez votre responsable.',
-  retryNow: 'Réessayer maintenant',
+  retryNow: 'Réessayer',
   details: 'Détails',
   discard: 'Abandonner',
   sending: 'Envoi en cours',
@@ -72,8 +72,6 @@ export const sync = {
       'L’envoi a été refusé. Réessayez, et prévenez votre responsable si cela se reproduit.',
   },
   notice: {
-    cancelled: 'Tâche annulée',
-    reassigned: 'Tâche confiée à quelqu’un d’autre',
     invalid_transition:
       'La tâche a changé entre-temps\u00a0: votre dernière étape a été annulée',
     wrong_task_status:

@@ -71,8 +71,6 @@ export const sync = {
       'L’invio è stato rifiutato. Riprova e avvisa il coordinatore se succede ancora.',
   },
   notice: {
-    cancelled: 'Incarico annullato',
-    reassigned: 'Incarico affidato a un’altra persona',
     invalid_transition:
       'L’incarico è cambiato e il tuo ultimo passaggio è stato annullato',
     wrong_task_status:

@@ -15,7 +15,7 @@ export const sync = {
   sendState: {
     uploaded: 'Enviado',
     pending: 'Em espera',
-    failed: 'Por enviar',
+    failed: 'Não enviado',
   },
   removedTask: 'Tarefa que já não está na tua lista',
   drafts: 'Comunicações por terminar',
@@ -68,8 +68,6 @@ export const sync = {
       'Não foi aceite. Tenta de novo e avisa o teu coordenador se voltar a acontecer.',
   },
   notice: {
-    cancelled: 'Tarefa cancelada',
-    reassigned: 'Tarefa atribuída a outra pessoa',
     invalid_transition:
       'A tarefa mudou entretanto e o teu último passo foi anulado',
     wrong_task_status:

@@ -106,6 +106,14 @@ it('flags a refused photo on the list, with a link to the sync status', async ()
   expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
 });
 
+it('marks the task as not sent while a refused photo holds Complete back', async () => {
+  await reconnectWithRefusedPhoto(await completeOfflineWithUnsentPhoto());
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+});
+
 it('says that the task is open again when the server refuses Complete', async () => {
   const { server, session, task } = await completeOfflineWithUnsentPhoto();
   server.setRoute(TRANSITION_ROUTE, () =>

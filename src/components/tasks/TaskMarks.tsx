@@ -64,7 +64,7 @@ export function UnsentMark({ task }: MarkProps): ReactElement | null {
   }
   // While something has failed, Complete may be held back, so "Sending" would be untrue.
   if (!isOffline && task.failedCount > 0) {
-    return null;
+    return <IconLabel icon="timer-sand" label={t('send.heldBack')} />;
   }
   return (
     <IconLabel

@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'Wird gesendet…',
+    heldBack: 'Noch nicht gesendet',
     waiting: 'Wird gesendet, sobald du online bist',
     photosUploading_one: '1 Foto wird gesendet',
     photosUploading_other: '{{count}} Fotos werden gesendet',

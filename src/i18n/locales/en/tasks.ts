@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'Sending…',
+    heldBack: 'Not sent yet',
     waiting: "Will be sent when you're online",
     photosUploading_one: '1 photo uploading',
     photosUploading_other: '{{count}} photos uploading',

@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'Enviando…',
+    heldBack: 'Aún sin enviar',
     waiting: 'Se enviará cuando tengas conexión',
     photosUploading_one: 'Enviando 1 foto',
     photosUploading_other: 'Enviando {{count}} fotos',

@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'Envoi…',
+    heldBack: 'Pas encore envoyé',
     waiting: 'Envoi dès que vous serez en ligne',
     photosUploading_one: '{{count}} photo en cours d’envoi',
     photosUploading_other: '{{count}} photos en cours d’envoi',

@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'Invio…',
+    heldBack: 'Non ancora inviato',
     waiting: 'Invio appena torni online',
     photosUploading_one: '1 foto in invio',
     photosUploading_other: '{{count}} foto in invio',

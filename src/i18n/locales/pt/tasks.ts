@@ -27,6 +27,7 @@ export const tasks = {
   },
   send: {
     sending: 'A enviar…',
+    heldBack: 'Ainda por enviar',
     waiting: 'Será enviado quando tiveres ligação',
     photosUploading_one: 'A enviar 1 foto',
     photosUploading_other: 'A enviar {{count}} fotos',

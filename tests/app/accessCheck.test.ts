@@ -171,13 +171,11 @@ describe('with a grant in memory', () => {
 
   it("expires the grant by the server's clock", async () => {
     const now = Date.now();
-    site
-      .getSession()
-      .clock.recordSample({
-        serverTime: now + GRANT_LIFETIME_MS,
-        sentAt: now,
-        receivedAt: now,
-      });
+    site.getSession().clock.recordSample({
+      serverTime: now + GRANT_LIFETIME_MS,
+      sentAt: now,
+      receivedAt: now,
+    });
 
     expect(await checkOffline()).toEqual(createRefusedView('unreachable'));
   });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createRefusal } from '../support/scriptedServer';
 import { ACCESS_ROUTE, createGrantResponse, SECRETS } from '../support/site';
 import {
@@ -6,23 +5,12 @@ import {
   installFakeTimers,
   startSiteSession,
 } from '../support/siteSession';
+import { createPhoto } from '../support/taskScreens';
 
 let site;
 
 function getSavedSsids(): string[] {
   return site.device.getState().savedWifiNetworks.map(({ ssid }) => ssid);
-}
-
-function createPhoto(kind: string) {
-  const takenAt = new Date().toISOString();
-  return {
-    id: randomUUID(),
-    taskId: site.task.id,
-    kind,
-    takenAt,
-    width: 4,
-    height: 3,
-  };
 }
 
 installFakeTimers();

@@ -5,6 +5,7 @@ import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { createScriptedServer } from './scriptedServer';
 import { createTask } from './taskFactory';
+import { openTask } from './taskScreens';
 
 /** The sheet's ScrollView sets state once from an interval of this length. */
 const SHEET_POLL_INTERVAL_MS = 10;
@@ -38,7 +39,7 @@ export async function renderTaskScreen(deviceState: Partial<DeviceState> = {}) {
     server: createSiteServer([task]),
     deviceState,
   });
-  await pressButton(/Alfama River Loft/);
+  await openTask();
   return app;
 }
 

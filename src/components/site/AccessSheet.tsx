@@ -6,6 +6,7 @@ import ActionSheet, {
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useAccessPanel } from '../../hooks/useAccessPanel';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { createStyleHook, useTheme } from '../../theme';
@@ -25,7 +26,7 @@ export function AccessSheet({
   onClosed,
 }: AccessSheetProps): ReactElement {
   const { t } = useTranslation('site');
-  const { colors, sizes, isMotionReduced } = useTheme();
+  const { colors, sizes, fontScale, isMotionReduced } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -33,8 +34,12 @@ export function AccessSheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   useEffect(() => sheetRef.current?.show(), []);
 
-  // The library's own limit lets a tall sheet slide under the status bar.
-  const maxHeight = height - insets.top - insets.bottom - sizes.touchTarget;
+  // The library's own limit lets a tall sheet slide under the status bar. While
+  // the secrets show, a Wi-Fi toast needs room above the sheet too.
+  const isGranted = useStore(panel, ({ view }) => view.status === 'granted');
+  const toastHeight = isGranted ? sizes.touchTarget * fontScale : 0;
+  const topClearance = insets.top + sizes.row + toastHeight;
+  const maxHeight = height - topClearance - insets.bottom;
   const closeSheet = (): void => sheetRef.current?.hide();
 
   return (

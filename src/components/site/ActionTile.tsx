@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, type Tone } from '../../theme';
+import { createStyleHook, type Theme, type Tone } from '../../theme';
 import { AppText, Icon, Spinner, Touchable, type IconName } from '../ui';
 
 interface ActionTileProps {
@@ -9,6 +9,11 @@ interface ActionTileProps {
   onPress: () => void;
   tone?: Tone;
   isBusy?: boolean;
+}
+
+/** Three tiles fit the narrowest phone side by side, unless its text is enlarged. */
+export function areTilesStacked({ isCompact, fontScale }: Theme): boolean {
+  return isCompact && fontScale > 1;
 }
 
 export function ActionTile({
@@ -36,8 +41,10 @@ export function ActionTile({
   );
 }
 
-const useStyles = createStyleHook(
-  ({ colors, spacing, radii, sizes, iconSizes, borderWidths, isCompact }) => ({
+const useStyles = createStyleHook(theme => {
+  const { colors, spacing, radii, sizes, iconSizes, borderWidths } = theme;
+  const isStacked = areTilesStacked(theme);
+  return {
     tile: {
       alignItems: 'center',
       minHeight: sizes.touchTarget,
@@ -46,7 +53,7 @@ const useStyles = createStyleHook(
       borderWidth: borderWidths.thin,
       borderColor: colors.border,
       backgroundColor: colors.card,
-      ...(isCompact
+      ...(isStacked
         ? {
             flexDirection: 'row',
             gap: spacing.md,
@@ -60,6 +67,6 @@ const useStyles = createStyleHook(
       alignItems: 'center',
       justifyContent: 'center',
     },
-    label: { textAlign: isCompact ? 'left' : 'center' },
-  }),
-);
+    label: { textAlign: isStacked ? 'left' : 'center' },
+  };
+});

@@ -6,7 +6,7 @@ import { useSiteLinks } from '../../hooks/useSiteLinks';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { createStyleHook } from '../../theme';
 import { AccessSheet } from './AccessSheet';
-import { ActionTile } from './ActionTile';
+import { ActionTile, areTilesStacked } from './ActionTile';
 import { CalendarTile } from './CalendarTile';
 
 export function SiteActions({ task }: { task: TaskView }): ReactElement {
@@ -40,6 +40,9 @@ export function SiteActions({ task }: { task: TaskView }): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ spacing, isCompact }) => ({
-  tiles: { flexDirection: isCompact ? 'column' : 'row', gap: spacing.sm },
+const useStyles = createStyleHook(theme => ({
+  tiles: {
+    flexDirection: areTilesStacked(theme) ? 'column' : 'row',
+    gap: theme.spacing.sm,
+  },
 }));

@@ -33,22 +33,22 @@ export function WifiCard({
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
 
-  const joinControl =
-    joinStatus === 'joined' ? (
-      <IconLabel
-        icon="check-circle"
-        label={t('wifi.joined')}
-        variant="smallStrong"
-        color="success"
-      />
-    ) : (
-      <Button
-        variant={isCompact ? 'tonal' : 'text'}
-        label={t('wifi.join')}
-        isBusy={joinStatus === 'joining'}
-        onPress={onJoin}
-      />
-    );
+  const isJoined = joinStatus === 'joined';
+  const joinControl = isJoined ? (
+    <IconLabel
+      icon="check-circle"
+      label={t('wifi.joined')}
+      variant="smallStrong"
+      color="success"
+    />
+  ) : (
+    <Button
+      variant={isCompact ? 'tonal' : 'text'}
+      label={t('wifi.join')}
+      isBusy={joinStatus === 'joining'}
+      onPress={onJoin}
+    />
+  );
 
   return (
     <>
@@ -57,11 +57,12 @@ export function WifiCard({
           icon="wifi"
           label={t('wifi.network')}
           trailing={!isCompact && joinControl}
-          footer={isCompact && joinControl}
+          footer={isCompact && !isJoined && joinControl}
         >
           <AppText variant="bodyStrong" selectable={false}>
             {ssid}
           </AppText>
+          {isCompact && isJoined && joinControl}
         </WifiRow>
         {password ? (
           <WifiRow

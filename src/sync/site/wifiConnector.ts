@@ -9,7 +9,7 @@ import type { SessionCore } from '../sessionCore';
 import type { RecordFormat } from '../storage/recordStorage';
 
 /** The task whose network the OS may have saved. The SSID is a secret and is not stored. */
-const WIFI_OWNER_FORMAT: RecordFormat<{ taskId: string | null }> = {
+export const WIFI_OWNER_FORMAT: RecordFormat<{ taskId: string | null }> = {
   name: 'wifiOwner',
   version: 1,
   schema: z.object({ taskId: z.string().nullable() }),

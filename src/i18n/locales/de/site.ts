@@ -16,7 +16,7 @@ export const site = {
     acceptTask: 'Aufgabe annehmen',
     reportProblem: 'Problem melden',
     checking: {
-      title: 'Standort wird geprüft …',
+      title: 'Standort wird geprüft…',
       message: 'Den Code siehst du nur an der Unterkunft.',
     },
     hidden: {
@@ -29,13 +29,12 @@ export const site = {
         message: 'Komm bis auf {{radius}}\u00A0m an die Unterkunft heran',
       },
       denied: {
-        title: 'Für die Zugangsdaten wird dein Standort benötigt',
+        title: 'Standort für die Zugangsdaten nötig',
         message: 'Er wird nur geprüft, wenn du dieses Fenster öffnest.',
       },
       blocked: {
-        title: 'Für die Zugangsdaten wird dein Standort benötigt',
-        message:
-          'Erlaube ihn für Nitida in den Handy-Einstellungen. Er wird nur geprüft, wenn du dieses Fenster öffnest.',
+        title: 'Standort für die Zugangsdaten nötig',
+        message: 'Erlaube den Standort für Nitida in den Handy-Einstellungen.',
       },
       approximate_only: {
         title: 'Genauer Standort nötig',

@@ -33,8 +33,7 @@ export const site = {
       },
       blocked: {
         title: 'Location needed to show access details',
-        message:
-          "Allow it for Nitida in your phone's settings. It is checked only when you open this panel.",
+        message: "Allow location for Nitida in your phone's settings.",
       },
       approximate_only: {
         title: 'Precise location needed',

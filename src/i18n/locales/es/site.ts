@@ -34,8 +34,7 @@ export const site = {
       },
       blocked: {
         title: 'Se necesita la ubicación para mostrar el acceso',
-        message:
-          'Permítela para Nitida en los ajustes del móvil. Solo se comprueba cuando abres este panel.',
+        message: 'Permítela para Nitida en los ajustes del móvil.',
       },
       approximate_only: {
         title: 'Se necesita la ubicación exacta',

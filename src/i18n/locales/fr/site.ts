@@ -34,8 +34,7 @@ export const site = {
       },
       blocked: {
         title: 'Localisation nécessaire pour afficher l’accès',
-        message:
-          'Autorisez-la pour Nitida dans les réglages du téléphone. Elle n’est vérifiée qu’à l’ouverture de cette fenêtre.',
+        message: 'Autorisez-la pour Nitida dans les réglages du téléphone.',
       },
       approximate_only: {
         title: 'Position exacte nécessaire',

@@ -34,8 +34,7 @@ export const site = {
       },
       blocked: {
         title: 'Serve la posizione per mostrare i dati di accesso',
-        message:
-          'Consentila per Nitida nelle impostazioni del telefono. Viene controllata solo quando apri questo pannello.',
+        message: 'Consentila per Nitida nelle impostazioni del telefono.',
       },
       approximate_only: {
         title: 'Serve la posizione esatta',

@@ -34,8 +34,7 @@ export const site = {
       },
       blocked: {
         title: 'É precisa a localização para mostrar o acesso',
-        message:
-          'Permite-a para a Nitida nas definições do telemóvel. Só é verificada quando abres este painel.',
+        message: 'Permite-a para a Nitida nas definições do telemóvel.',
       },
       approximate_only: {
         title: 'É precisa a localização exata',

@@ -25,6 +25,8 @@ UPLOAD_SPOOL_BYTES = 128 * 1024
 def configure_logging() -> None:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
     logging.getLogger("nitida").setLevel(logging.INFO)
+    # SQLAlchemy names the pool's logger after the module of its class.
+    logging.getLogger("nitida.pool").setLevel(logging.WARNING)
     # RequestLogMiddleware replaces this log, and leaves out the query string.
     logging.getLogger("uvicorn.access").disabled = True
 

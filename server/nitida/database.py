@@ -1,9 +1,10 @@
 from sqlalchemy import URL, Select, exc, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker, create_async_engine
 
+from nitida.pool import FairPool
 from nitida.settings import DatabaseSettings
 
-POOL_TIMEOUT_SECONDS = 10
+POOL_TIMEOUT_SECONDS = 30
 
 # A lost connection, a lock timeout, a deadlock or an exhausted pool: a retry can succeed.
 UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
@@ -42,6 +43,7 @@ class Database:
             build_engine_url(settings),
             connect_args=CONNECTION_PARAMETERS,
             isolation_level="AUTOCOMMIT",
+            poolclass=FairPool,
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,

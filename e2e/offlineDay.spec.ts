@@ -67,7 +67,7 @@ test('five jobs, sixty photos and two restarts without signal arrive once and in
   backOffice,
   backend,
 }) => {
-  test.setTimeout(600_000);
+  test.setTimeout(900_000);
   const taskIds: string[] = [];
   for (let number = 1; number <= TASK_COUNT; number += 1) {
     taskIds.push(

@@ -11,7 +11,7 @@ export function SyncNotices(): null {
   const navigation = useAppNavigation();
   // This function follows the current language, so a switch restarts no effect.
   const t = useMemo(
-    () => session.i18n.getFixedT(null, ['sync', 'tasks']),
+    () => session.i18n.getFixedT<['sync', 'tasks']>(null, ['sync', 'tasks']),
     [session],
   );
 

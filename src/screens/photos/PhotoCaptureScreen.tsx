@@ -1,9 +1,15 @@
-import { useRef, type ReactElement, type RefAttributes } from 'react';
+import {
+  useEffect,
+  useRef,
+  type ReactElement,
+  type RefAttributes,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { zPhotoKind } from '../../api/generated/zod.gen';
 import { TaskLoader } from '../../components/tasks/TaskLoader';
 import { Banner, Screen } from '../../components/ui';
+import { countPhotos } from '../../domain/completion';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRouteParams } from '../../navigation/hooks';
 import type { TaskView } from '../../sync/tasks/taskView';
@@ -33,6 +39,16 @@ function TaskPhotos({ task }: { task: TaskView }): ReactElement {
       }
     },
   };
+
+  // A new row of thumbnails would push the After section's buttons off screen.
+  const afterCount = countPhotos(task.photos, 'after');
+  const previousAfterCount = useRef(afterCount);
+  useEffect(() => {
+    if (afterCount > previousAfterCount.current) {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+    previousAfterCount.current = afterCount;
+  }, [afterCount]);
 
   return (
     <Screen title={t('title')} scrollViewProps={scrollViewProps}>

@@ -4,7 +4,10 @@ import {
 } from '../../tests/native/platforms';
 import { blobState } from '../../tests/native/blobUtilMock';
 import { resizerState } from '../../tests/native/imageResizerMock';
-import { createPhotoFileService } from './photoFileService';
+import {
+  createPhotoFileService,
+  DOWNLOAD_STALL_TIMEOUT_MS,
+} from './photoFileService';
 
 const photoFiles = createPhotoFileService();
 
@@ -26,6 +29,8 @@ function startDownload() {
   );
   return { result, request: blobState.requests.at(-1) };
 }
+
+afterEach(() => jest.useRealTimers());
 
 describeEachPlatform(platform => {
   it('stores a resized JPEG without metadata and leaves no temporary file', async () => {
@@ -114,6 +119,25 @@ describeEachPlatform(platform => {
     settleRequest(request);
     await expect(result).rejects.toThrow();
     expect(blobState.files.size).toBe(0);
+  });
+
+  it('cancels a download that stalls', async () => {
+    jest.useFakeTimers();
+    const { result, request } = startDownload();
+    jest.advanceTimersByTime(DOWNLOAD_STALL_TIMEOUT_MS);
+    expect(request.isCancelled).toBe(true);
+    await expect(result).rejects.toThrow();
+  });
+
+  it('completes a slow download that makes progress', async () => {
+    jest.useFakeTimers();
+    const { result, request } = startDownload();
+    jest.advanceTimersByTime(DOWNLOAD_STALL_TIMEOUT_MS - 1);
+    request.reportProgress(50, 100);
+    jest.advanceTimersByTime(DOWNLOAD_STALL_TIMEOUT_MS - 1);
+    request.respond(200, 'jpeg', { 'content-type': 'image/jpeg' });
+    await result;
+    expect(await photoFiles.listFileNames()).toEqual(['a.jpg']);
   });
 });
 

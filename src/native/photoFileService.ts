@@ -1,6 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type FetchBlobResponse } from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 import {
   PHOTO_JPEG_QUALITY_PERCENT,
@@ -15,7 +15,7 @@ import {
   getPhotoPath,
 } from './photoDirectory';
 
-const DOWNLOAD_TIMEOUT_MS = 15_000;
+export const DOWNLOAD_STALL_TIMEOUT_MS = 15_000;
 const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
 async function deletePath(path: string): Promise<void> {
@@ -91,6 +91,28 @@ function getContentType(headers: Record<string, string>): string | undefined {
   return entry?.[1];
 }
 
+// The library's `timeout` option does not apply to a download's reads on Android.
+function fetchWithStallTimeout(
+  url: string,
+  headers: Record<string, string>,
+  path: string,
+): Promise<FetchBlobResponse> {
+  const task = BlobUtil.config({ path, followRedirect: false }).fetch(
+    'GET',
+    url,
+    headers,
+  );
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimeout(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => void task.cancel(), DOWNLOAD_STALL_TIMEOUT_MS);
+  }
+
+  restartTimeout();
+  return task.progress(restartTimeout).finally(() => clearTimeout(timer));
+}
+
 async function downloadFile(
   url: string,
   headers: Record<string, string>,
@@ -99,11 +121,7 @@ async function downloadFile(
   const path = `${BlobUtil.fs.dirs.CacheDir}/${createUuid()}.download`;
   try {
     // The library writes the body of every response, whatever its status.
-    const response = await BlobUtil.config({
-      path,
-      timeout: DOWNLOAD_TIMEOUT_MS,
-      followRedirect: false,
-    }).fetch('GET', url, headers);
+    const response = await fetchWithStallTimeout(url, headers, path);
     const info = response.info();
     const contentType = getContentType(info.headers as Record<string, string>);
     if (info.status !== 200 || contentType !== 'image/jpeg') {

@@ -51,6 +51,7 @@ const fs = {
 };
 
 // Every HTTP status resolves, and a download is written whatever its status.
+// No request times out, as on Android, which sets no read timeout for a download.
 function startRequest(options, method, url, headers, parts) {
   const request: any = { options, method, url, headers, parts };
   const task: any = new Promise((resolve, reject) => {
@@ -70,7 +71,7 @@ function startRequest(options, method, url, headers, parts) {
       reject(new Error(message));
     };
   });
-  task.uploadProgress = handler => {
+  task.progress = task.uploadProgress = handler => {
     request.reportProgress = handler;
     return task;
   };

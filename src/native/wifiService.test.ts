@@ -60,6 +60,13 @@ describeEachPlatform(() => {
     await createWifiService().removeNetworks();
     expect(wifiState.savedNetworks).toEqual([]);
   });
+
+  it('rejoins a network that was removed just before', async () => {
+    await joinNetwork();
+    await createWifiService().removeNetworks();
+    expect(await joinNetwork()).toBe(true);
+    expect(wifiState.currentSsid).toBe('Alfama');
+  });
 });
 
 describePlatform('android', () => {

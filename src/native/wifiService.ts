@@ -3,6 +3,7 @@ import WifiManager from 'react-native-wifi-reborn';
 import type { WifiNetwork, WifiService } from '../services/WifiService';
 
 export const ANDROID_JOIN_TIMEOUT_MS = 30_000;
+const DISCONNECTION_TIMEOUT_MS = 3000;
 const POLL_INTERVAL_MS = 1000;
 
 // The library rejects while the phone is on no network.
@@ -13,16 +14,29 @@ function isConnectedTo(ssid: string): Promise<boolean> {
   );
 }
 
-async function waitForConnection(ssid: string): Promise<boolean> {
+/** Resolves false when `condition` is still false after `timeoutMs`. */
+async function waitUntil(
+  condition: () => Promise<boolean>,
+  timeoutMs: number,
+): Promise<boolean> {
   // Counting polls excludes the time that the OS prompt pauses the timers.
-  const pollCount = ANDROID_JOIN_TIMEOUT_MS / POLL_INTERVAL_MS;
+  const pollCount = timeoutMs / POLL_INTERVAL_MS;
   for (let pollIndex = 0; pollIndex < pollCount; pollIndex++) {
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-    if (await isConnectedTo(ssid)) {
+    if (await condition()) {
       return true;
     }
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   }
-  return false;
+  return condition();
+}
+
+// The OS disconnects some time after removeNetworks resolves, so one reading
+// could report a connection that is about to end.
+function waitForDisconnection(ssid: string): Promise<boolean> {
+  return waitUntil(
+    async () => !(await isConnectedTo(ssid)),
+    DISCONNECTION_TIMEOUT_MS,
+  );
 }
 
 // The library's connect functions bind the process to a network without
@@ -32,12 +46,12 @@ async function joinOnAndroid(
   password: string,
   isWpa3: boolean,
 ): Promise<boolean> {
-  if (await isConnectedTo(ssid)) {
-    return true;
-  }
   await WifiManager.suggestWifiNetwork([{ ssid, password, isWpa3 }]);
   // A stored suggestion takes effect when the worker turns Wi-Fi on.
-  return (await WifiManager.isEnabled()) && waitForConnection(ssid);
+  return (
+    (await WifiManager.isEnabled()) &&
+    waitUntil(() => isConnectedTo(ssid), ANDROID_JOIN_TIMEOUT_MS)
+  );
 }
 
 async function joinOnIos(ssid: string, password: string): Promise<boolean> {
@@ -55,6 +69,10 @@ async function joinNetwork(network: WifiNetwork): Promise<boolean> {
   // could set up under this SSID.
   if (security !== 'OPEN' && password === '') {
     return false;
+  }
+  const isAlreadyConnected = !(await waitForDisconnection(ssid));
+  if (isAlreadyConnected) {
+    return true;
   }
   try {
     return await (Platform.OS === 'android'

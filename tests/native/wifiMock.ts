@@ -7,7 +7,7 @@ export const wifiState = createMockState(() => ({
   isInRange: true,
   isPromptAccepted: true,
   currentSsid: null as string | null,
-  savedNetworks: [] as object[],
+  savedNetworks: [] as any[],
 }));
 
 function requirePlatform(platform: string) {
@@ -55,7 +55,12 @@ export default {
     wifiState.currentSsid = ssid;
   },
 
+  // Resolves before the OS has disconnected from a removed network.
   async removeAllNetworks() {
+    const { currentSsid, savedNetworks } = wifiState;
+    if (savedNetworks.some(({ ssid }) => ssid === currentSsid)) {
+      setTimeout(() => (wifiState.currentSsid = null), 1500);
+    }
     wifiState.savedNetworks = [];
   },
 };

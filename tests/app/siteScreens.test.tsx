@@ -1,7 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { openAccessSheet, renderTaskScreen, SECRETS } from '../support/site';
+import {
+  openAccessSheet,
+  renderTaskScreen,
+  SECRETS,
+  SHEET_TRANSITION_MS,
+} from '../support/site';
+import { advanceTime } from '../support/taskScreens';
+
+afterEach(() => jest.useRealTimers());
 
 describe('the access sheet', () => {
   it('shows the password only after a press', async () => {
@@ -37,15 +45,26 @@ describe('the access sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  it('drops the failure toast when a later join succeeds', async () => {
+    const { device } = await renderTaskScreen({ wifiAnswer: 'deny' });
+    await openAccessSheet();
+    expect(screen.getByText("Couldn't join Wi-Fi")).toBeOnTheScreen();
+    device.setState({ wifiAnswer: 'allow' });
+
+    await pressButton('Join');
+
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
+    expect(screen.queryByText("Couldn't join Wi-Fi")).toBeNull();
+  });
+
   it("closes on Android's back button and stays on the task", async () => {
     await renderTaskScreen();
     await openAccessSheet();
 
     fireEvent(screen.getByTestId('access-sheet'), 'requestClose');
+    await advanceTime(SHEET_TRANSITION_MS);
 
-    await waitFor(() =>
-      expect(screen.queryByTestId('access-sheet')).toBeNull(),
-    );
+    expect(screen.queryByTestId('access-sheet')).toBeNull();
     expect(
       screen.getByRole('button', { name: 'Open access' }),
     ).toBeOnTheScreen();

@@ -5,10 +5,10 @@ import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { createScriptedServer } from './scriptedServer';
 import { createTask } from './taskFactory';
-import { openTask } from './taskScreens';
+import { advanceTime, openTask, setLocalTime } from './taskScreens';
 
-/** The sheet's ScrollView sets state once from an interval of this length. */
-const SHEET_POLL_INTERVAL_MS = 10;
+/** Longer than the timers with which the sheet opens and closes. */
+export const SHEET_TRANSITION_MS = 500;
 
 export const ACCESS_ROUTE = 'POST /tasks/:id/access';
 export const GRANT_LIFETIME_MS = 4 * 3_600_000;
@@ -32,8 +32,9 @@ export function createSiteServer(tasks: Task[]) {
   return server;
 }
 
-/** Renders the app on the screen of an accepted task, 50 m from its property. */
+/** Renders the app on the screen of an accepted task, 50 m from its property, with fake timers. */
 export async function renderTaskScreen(deviceState: Partial<DeviceState> = {}) {
+  setLocalTime('2027-08-14T11:24');
   const task = createTask({ status: 'accepted' });
   const app = await renderApp({
     server: createSiteServer([task]),
@@ -54,8 +55,6 @@ export async function openAccessSheet(): Promise<void> {
       nativeEvent: { layout: { width: 390, height: 844 } },
     }),
   );
-  await screen.findByTestId('access-sheet');
-  await act(
-    () => new Promise(resolve => setTimeout(resolve, SHEET_POLL_INTERVAL_MS)),
-  );
+  await advanceTime(SHEET_TRANSITION_MS);
+  expect(screen.getByTestId('access-sheet')).toBeOnTheScreen();
 }

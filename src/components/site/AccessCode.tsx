@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { createStyleHook, useTheme, type TextVariant } from '../../theme';
 import { AppText } from '../ui';
 
@@ -39,6 +39,11 @@ export function AccessCode({ code }: { code: string }): ReactElement {
   const letterSpacing = typography[variant].fontSize * LETTER_SPACING_EM;
   // The spaces make a screen reader spell the code instead of reading a number.
   const spokenCode = [...code].join(' ');
+
+  // Only the label: the code is spoken when the worker selects it.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(t('access.code'));
+  }, [t]);
 
   return (
     <View

@@ -7,7 +7,7 @@ import type { AccessPanel } from '../../sync/site/accessPanel';
 import { getWifiNetwork } from '../../sync/site/wifiConnector';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { createStyleHook } from '../../theme';
-import { AppText, Button, IconLabel, Spinner, StateMessage } from '../ui';
+import { Button, IconLabel, StateMessage } from '../ui';
 import { AccessCode } from './AccessCode';
 import { AccessRefusalMessage } from './AccessRefusalMessage';
 import { WifiCard } from './WifiCard';
@@ -32,15 +32,12 @@ export function AccessContent({
   switch (view.status) {
     case 'checking':
       return (
-        <View aria-live="polite" style={styles.progress}>
-          <Spinner size="large" />
-          <AppText variant="heading" isCentered>
-            {t('access.checking.title')}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {t('access.checking.message')}
-          </AppText>
-        </View>
+        <StateMessage
+          icon={null}
+          title={t('access.checking.title')}
+          message={t('access.checking.message')}
+          style={styles.progress}
+        />
       );
 
     case 'hidden':
@@ -93,11 +90,10 @@ export function AccessContent({
   }
 }
 
-const useStyles = createStyleHook(({ spacing, sizes }) => ({
+const useStyles = createStyleHook(({ sizes }) => ({
   // About as tall as the result, so that the sheet barely moves when it arrives.
   progress: {
     justifyContent: 'center',
-    gap: spacing.sm,
     minHeight: sizes.iconCircle * 3,
   },
   expiry: { flexDirection: 'row', justifyContent: 'center' },

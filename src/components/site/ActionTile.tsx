@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, type Theme, type Tone } from '../../theme';
+import { createStyleHook, useTheme, type Theme, type Tone } from '../../theme';
 import { AppText, Icon, Spinner, Touchable, type IconName } from '../ui';
 
 interface ActionTileProps {
@@ -24,6 +24,7 @@ export function ActionTile({
   isBusy = false,
 }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const isStacked = areTilesStacked(useTheme());
   return (
     <Touchable
       onPress={onPress}
@@ -34,7 +35,11 @@ export function ActionTile({
       <View style={styles.icon}>
         {isBusy ? <Spinner color={tone} /> : <Icon name={icon} color={tone} />}
       </View>
-      <AppText variant="smallStrong" color={tone} style={styles.label}>
+      <AppText
+        variant={isStacked ? 'smallStrong' : 'captionStrong'}
+        color={tone}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

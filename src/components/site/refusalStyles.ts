@@ -62,7 +62,11 @@ export const REFUSAL_STYLES: Record<AccessRefusal['reason'], RefusalStyle> = {
     tone: 'warning',
     actions: ['report', 'check'],
   },
-  unreachable: { icon: 'cloud-off-outline', tone: 'error', actions: ['retry'] },
+  unreachable: {
+    icon: 'cloud-off-outline',
+    tone: 'warning',
+    actions: ['retry'],
+  },
   expired: { icon: 'timer-lock-outline', tone: 'primary', actions: ['check'] },
   completed: { icon: 'check-all', tone: 'success', actions: ['close'] },
   removed: { icon: 'lock-outline', tone: 'neutral', actions: ['close'] },

@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 
 import anyio
 from fastapi import FastAPI
-from starlette.formparsers import MultiPartParser
 from starlette.middleware.gzip import GZipMiddleware
 
 from nitida.api import create_api
@@ -18,15 +17,11 @@ from nitida.resources import Resources, create_resources
 from nitida.settings import Settings, load_settings
 
 GZIP_LEVEL = 4
-# A larger upload waits for its turn to be decoded in a temporary file, not in memory.
-UPLOAD_SPOOL_BYTES = 128 * 1024
 
 
 def configure_logging() -> None:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
     logging.getLogger("nitida").setLevel(logging.INFO)
-    # SQLAlchemy names the pool's logger after the module of its class.
-    logging.getLogger("nitida.pool").setLevel(logging.WARNING)
     # RequestLogMiddleware replaces this log, and leaves out the query string.
     logging.getLogger("uvicorn.access").disabled = True
 
@@ -43,7 +38,6 @@ async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging()
-    MultiPartParser.spool_max_size = UPLOAD_SPOOL_BYTES
     app = create_api(lifespan=run_background_work)
     app.state.resources = create_resources(settings or load_settings(Settings))
     add_error_handlers(app)

@@ -1,7 +1,10 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from sqlalchemy import URL, Select, exc, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker, create_async_engine
 
-from nitida.pool import FairPool
 from nitida.settings import DatabaseSettings
 
 POOL_TIMEOUT_SECONDS = 30
@@ -43,7 +46,6 @@ class Database:
             build_engine_url(settings),
             connect_args=CONNECTION_PARAMETERS,
             isolation_level="AUTOCOMMIT",
-            poolclass=FairPool,
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -53,7 +55,27 @@ class Database:
         self.create_session = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
+        # No transaction, so no ROLLBACK, after which psycopg discards the connection's prepared
+        # statements and PostgreSQL has to plan the task list again.
+        self.create_read_session = async_sessionmaker(self.engine)
+        self._connection_slots = asyncio.Semaphore(settings.database_pool_size)
 
-    def connect(self) -> AsyncConnection:
-        """Open a connection for single statements, which saves the BEGIN and ROLLBACK."""
-        return self.engine.connect()
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Open a connection for single statements, which saves the BEGIN and ROLLBACK.
+
+        SQLAlchemy's pool lets a new caller overtake its waiters, so in a long queue some of them
+        reach the timeout. Authentication passes through here, so under load the requests wait on
+        the semaphore instead, which is first in, first out.
+        """
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._connection_slots.acquire()
+        except TimeoutError as error:
+            message = f"no connection was free within {POOL_TIMEOUT_SECONDS} s"
+            raise exc.TimeoutError(message) from error
+        try:
+            async with self.engine.connect() as connection:
+                yield connection
+        finally:
+            self._connection_slots.release()

@@ -4,6 +4,7 @@ from uuid import uuid4
 import psycopg
 from psycopg.rows import namedtuple_row
 
+from nitida.auth.tokens import Identity, encode_token
 from nitida.clock import get_utc_now
 
 PROPERTY_LAT = 48.8566
@@ -69,3 +70,9 @@ class BackOffice:
     def insert_checklist_item(self, **values):
         defaults = {"section": "Kitchen", "text": "Empty the fridge"}
         return self.insert_row("checklist_items", **defaults | values)
+
+    def create_token(self, worker, settings):
+        """Insert a session for the worker, and return its token."""
+        expires_at = get_utc_now() + timedelta(days=1)
+        session = self.insert_row("auth_sessions", worker_id=worker.id, expires_at=expires_at)
+        return encode_token(Identity(worker.id, session.id), settings, expires_at=expires_at)

@@ -45,13 +45,14 @@ def get_text(message, subtype="plain"):
 
 
 @contextmanager
-def run_inbox(implicit_tls_context=None, **smtp_options):
+def run_inbox(implicit_tls_context=None, port=0, **smtp_options):
     inbox = Inbox()
 
     async def start_server():
         return await asyncio.get_running_loop().create_server(
             lambda: SMTP(inbox, hostname="localhost", **smtp_options),
             "127.0.0.1",
+            port,
             ssl=implicit_tls_context,
         )
 

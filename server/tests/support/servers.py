@@ -9,15 +9,16 @@ import uvicorn
 
 from nitida.app import create_app
 from nitida.resources import create_resources
+from nitida.settings import Settings
 
 WAIT_TIMEOUT_SECONDS = 30
 
 
-def wait_until(get_result):
+def wait_until(get_result, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Return the first truthy result of `get_result`."""
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
-        assert time.monotonic() < deadline, f"timed out after {WAIT_TIMEOUT_SECONDS} s"
+        assert time.monotonic() < deadline, f"timed out after {timeout_seconds} s"
         time.sleep(0.02)
     return result
 
@@ -27,6 +28,26 @@ def bind_free_port():
     bound_socket = socket.socket(proto=socket.IPPROTO_TCP)
     bound_socket.bind(("127.0.0.1", 0))
     return bound_socket
+
+
+def find_free_port():
+    with bind_free_port() as bound_socket:
+        return bound_socket.getsockname()[1]
+
+
+def build_settings(database_url, photo_directory, smtp_port, **overrides):
+    return Settings(
+        database_url=database_url,
+        jwt_secret="a-secret-of-at-least-32-characters",
+        photo_directory=photo_directory,
+        public_url="https://nitida.example.com",
+        mail_from="Nitida <nitida@example.com>",
+        smtp_host="127.0.0.1",
+        smtp_port=smtp_port,
+        smtp_security="none",
+        coordinator_email="coordinator@example.com",
+        **overrides,
+    )
 
 
 @dataclass

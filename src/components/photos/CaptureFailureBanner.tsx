@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../context/RuntimeContext';
 import type { CaptureFailure } from '../../hooks/usePhotoCapture';
 import { createErrorHandler } from '../../sync/errorReporting';
@@ -22,10 +21,6 @@ export function CaptureFailureBanner({
     reason === 'permission_denied' || reason === 'failed'
       ? t(`captureFailure.${reason}.${source}`)
       : t(`captureFailure.${reason}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 
   function openSettings(): void {
     onDismiss();

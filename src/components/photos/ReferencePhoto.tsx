@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ChecklistItem } from '../../api/generated';
 import { useSession } from '../../context/SessionContext';
@@ -31,9 +31,11 @@ export function ReferencePhoto({
       <Touchable
         aria-label={label}
         onPress={() => setIsEnlarged(true)}
-        style={styles.thumbnail}
+        style={styles.button}
       >
-        <PhotoImage query={query} />
+        <View style={styles.thumbnail}>
+          <PhotoImage query={query} />
+        </View>
       </Touchable>
       <Modal
         aria-label={label}
@@ -60,11 +62,11 @@ export function ReferencePhoto({
 }
 
 const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
-  thumbnail: {
+  button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginVertical: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.sm,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.sm,
   },
+  thumbnail: { flex: 1, overflow: 'hidden', borderRadius: radii.sm },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { createStyleHook } from '../../theme';
 import { AppText, IconButton } from '../ui';
 
@@ -24,6 +25,7 @@ export function ViewerFrame({
 }: ViewerFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const liveRegionProps = useLiveRegion(title, subtitle);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const padding = {
@@ -42,7 +44,7 @@ export function ViewerFrame({
           label={t('close')}
           onPress={onClose}
         />
-        <View aria-live="polite" style={styles.titles}>
+        <View {...liveRegionProps} style={styles.titles}>
           <AppText role="heading" variant="heading" color="onPhoto">
             {title}
           </AppText>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { useQueueCommands } from '../../hooks/useQueueCommands';
 import type { BlockReason } from '../../sync/queue/actionOrder';
 import { createStyleHook } from '../../theme';
@@ -28,22 +29,23 @@ export function FailureNote({
   const [isConfirming, setIsConfirming] = useState(false);
   const isPhoto = subject === 'photo';
   const discardLabel = isPhoto ? t('common:delete') : t('discard');
+  const title = isPhoto
+    ? t('photosFailed', { count: actionIds.length })
+    : t('reportFailed');
+  const explanation = t(getReasonKey(reason));
+  const liveRegionProps = useLiveRegion(title, explanation);
 
   return (
     <View style={styles.note}>
-      <View aria-live="polite" style={styles.texts}>
+      <View {...liveRegionProps} style={styles.texts}>
         <IconLabel
           icon="alert-circle-outline"
           variant="smallStrong"
           color="error"
-          label={
-            isPhoto
-              ? t('photosFailed', { count: actionIds.length })
-              : t('reportFailed')
-          }
+          label={title}
         />
         <AppText variant="small" color="textSecondary">
-          {t(getReasonKey(reason))}
+          {explanation}
         </AppText>
       </View>
       <View style={styles.buttons}>

@@ -54,7 +54,7 @@ function TaskPhotos({ task }: { task: TaskView }): ReactElement {
     <Screen title={t('title')} scrollViewProps={scrollViewProps}>
       {!task.canAddPhotos && (
         <Banner
-          tone="neutral"
+          tone="primary"
           icon="lock-outline"
           message={
             task.status === 'assigned' ? t('acceptFirst') : t('readOnly')

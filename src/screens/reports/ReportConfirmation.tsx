@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Banner,
@@ -64,10 +63,6 @@ export function ReportConfirmation({
   );
   const title = t(`delivery.${state}.title`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
   const footer =
     state === 'failed' ? (
       <Button
@@ -83,7 +78,6 @@ export function ReportConfirmation({
       <StateMessage
         {...APPEARANCES[state]}
         title={title}
-        titleVariant="title"
         message={t(`delivery.${state}.message`)}
         isFullHeight
       >

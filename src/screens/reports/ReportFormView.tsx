@@ -102,7 +102,9 @@ export function ReportFormView({
         value={fields.category}
         onChange={category => changeFields({ category })}
       />
+      <SectionHeading title={t('descriptionLabel')} />
       <TextField
+        isLabelHidden
         label={t('descriptionLabel')}
         placeholder={t('descriptionPlaceholder')}
         multiline

@@ -20,7 +20,8 @@ CONNECTION_PARAMETERS = {
     # timezone: the task JSON, and so the sync cursor, must not depend on the cluster's setting.
     # lock_timeout: a long back-office transaction must not exhaust the pool.
     # jit: compilation takes longer than any query here.
-    "options": "-c timezone=UTC -c lock_timeout=5s -c jit=off",
+    # search_path: the database's default can start with a schema of the back office.
+    "options": "-c timezone=UTC -c lock_timeout=5s -c jit=off -c search_path=public",
 }
 
 
@@ -58,7 +59,7 @@ class Database:
         # No transaction, so no ROLLBACK, after which psycopg discards the connection's prepared
         # statements and PostgreSQL has to plan the task list again.
         self.create_read_session = async_sessionmaker(self.engine)
-        self._connection_slots = asyncio.Semaphore(settings.database_pool_size)
+        self._connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[AsyncConnection]:
@@ -70,7 +71,7 @@ class Database:
         """
         try:
             async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self._connection_slots.acquire()
+                await self._connection_semaphore.acquire()
         except TimeoutError as error:
             message = f"no connection was free within {POOL_TIMEOUT_SECONDS} s"
             raise exc.TimeoutError(message) from error
@@ -78,4 +79,4 @@ class Database:
             async with self.engine.connect() as connection:
                 yield connection
         finally:
-            self._connection_slots.release()
+            self._connection_semaphore.release()

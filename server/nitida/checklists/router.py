@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from nitida.auth.dependencies import CurrentIdentity
 from nitida.checklists import service
 from nitida.checklists.schemas import ChecklistTickRequest
-from nitida.dependencies import AppResources, DatabaseSession
+from nitida.dependencies import AppResources, DatabaseSession, ReadSession
 from nitida.enums import PhotoSize
 from nitida.errors import describe_errors
 from nitida.responses import JPEG_MEDIA_TYPE, JPEG_RESPONSES, SerializedJsonResponse
@@ -38,7 +38,7 @@ async def set_checklist_tick(
 async def get_reference_photo(
     item_id: UUID,
     identity: CurrentIdentity,
-    session: DatabaseSession,
+    session: ReadSession,
     resources: AppResources,
     size: PhotoSize = PhotoSize.FULL,
 ) -> Response:

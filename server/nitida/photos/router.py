@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse
 
 from nitida.auth.dependencies import CurrentIdentity
-from nitida.dependencies import AppResources, DatabaseSession
+from nitida.dependencies import AppResources, DatabaseSession, ReadSession
 from nitida.enums import PhotoSize
 from nitida.errors import describe_errors
 from nitida.photos import service
@@ -44,7 +44,7 @@ async def upload_task_photo(
 async def get_photo(
     photo_id: UUID,
     identity: CurrentIdentity,
-    session: DatabaseSession,
+    session: ReadSession,
     resources: AppResources,
     size: PhotoSize = PhotoSize.FULL,
 ) -> Response:

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 
 from nitida.auth.dependencies import CurrentIdentity
-from nitida.dependencies import DatabaseSession
+from nitida.dependencies import DatabaseSession, ReadSession
 from nitida.errors import describe_errors
 from nitida.workers import service
 from nitida.workers.schemas import Worker, WorkerUpdate
@@ -14,7 +14,7 @@ DeviceId = Annotated[str, Path(pattern=r"^[A-Za-z0-9._:-]{1,128}$")]
 
 
 @router.get("")
-async def get_worker(identity: CurrentIdentity, session: DatabaseSession) -> Worker:
+async def get_worker(identity: CurrentIdentity, session: ReadSession) -> Worker:
     return await service.get_worker(session, worker_id=identity.worker_id)
 
 

@@ -69,6 +69,12 @@ it('shows both days of a window over midnight', () => {
   );
 });
 
+it('names each day of a window once, in full, without `now`', () => {
+  expect(
+    english.formatWindowWithDay(createDate(14, 22), createDate(15, 2)),
+  ).toMatch(/^Saturday,? 14 August, 22:00 – Sunday,? 15 August, 02:00$/);
+});
+
 it.each([
   [-5, '0 min'],
   [45, '45 min'],

@@ -21,11 +21,11 @@ export interface Formatter {
   formatTimestamp: (date: DateInput, now: DateInput) => string;
   /** "11:00 – 14:00", or "Sat 22:00 – Sun 02:00" over midnight */
   formatWindow: (start: DateInput, end: DateInput) => string;
-  /** "Today, 11:00 – 14:00", or "Today, 22:00 – Tomorrow, 02:00" over midnight */
+  /** "Today, 11:00 – 14:00", or "Today, 22:00 – Tomorrow, 02:00" over midnight. Without `now`, days are dates. */
   formatWindowWithDay: (
     start: DateInput,
     end: DateInput,
-    now: DateInput,
+    now?: DateInput,
   ) => string;
   /** "45 min", "2 h" or "1 h 25 min" */
   formatDuration: (durationMs: number) => string;
@@ -157,13 +157,13 @@ export function createFormatter({
   function formatWindowWithDay(
     start: DateInput,
     end: DateInput,
-    now: DateInput,
+    now?: DateInput,
   ): string {
+    const formatDayName = (date: DateInput): string =>
+      now === undefined ? formatDay(date) : formatRelativeDay(date, now);
     const endDay =
-      countDaysBetween(start, end) === 0
-        ? ''
-        : `${formatRelativeDay(end, now)}, `;
-    const startDay = formatRelativeDay(start, now);
+      countDaysBetween(start, end) === 0 ? '' : `${formatDayName(end)}, `;
+    const startDay = formatDayName(start);
     return `${startDay}, ${formatTime(start)} – ${endDay}${formatTime(end)}`;
   }
 

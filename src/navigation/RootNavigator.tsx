@@ -91,7 +91,8 @@ export function RootNavigator({
               <Stack.Screen
                 name="PhotoViewer"
                 component={PhotoViewerScreen}
-                options={{ animation: 'fade' }}
+                // The iOS back swipe would take the swipe to the previous photo.
+                options={{ animation: 'fade', gestureEnabled: false }}
               />
               <Stack.Screen
                 name="ReportProblem"

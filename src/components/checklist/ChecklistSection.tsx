@@ -37,9 +37,12 @@ const ChecklistRow = memo(function ChecklistRowContent({
       label={item.text}
       labelColor={isChecked ? 'textMuted' : 'text'}
       value={item.required ? t('required') : undefined}
+      valueColor={isChecked ? 'textMuted' : 'warning'}
       hasChevron={false}
       onPress={isEditable ? toggleItem : undefined}
-      trailing={<ReferencePhoto item={item} />}
+      trailing={
+        item.referencePhotoDigest !== null && <ReferencePhoto item={item} />
+      }
     />
   );
 });

@@ -15,7 +15,7 @@ describe('NotificationPrompt', () => {
   it('does not ask the OS before the worker has read the reason', async () => {
     const { device } = await renderApp({ deviceState: UNDETERMINED });
 
-    await screen.findByText('So you don’t miss a new task');
+    await screen.findByText("So you don't miss a new task");
 
     expect(device.getState().notificationsPermission).toBe('undetermined');
   });
@@ -118,7 +118,7 @@ describe('NotificationSettingsRows', () => {
     await pressButton(/Battery saving/);
 
     expect(
-      await screen.findByText(/Couldn’t open the phone’s settings/),
+      await screen.findByText(/Couldn't open the phone's settings/),
     ).toBeTruthy();
   });
 });

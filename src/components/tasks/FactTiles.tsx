@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { AppText, Icon, type IconName } from '../ui';
+
+/** A longer value does not fit a third of a card's width. */
+const MAX_COLUMN_VALUE_LENGTH = 8;
 
 interface Fact {
   icon: IconName;
@@ -11,15 +14,26 @@ interface Fact {
 }
 
 export function FactTiles({ facts }: { facts: Fact[] }): ReactElement | null {
+  const { isCompact } = useTheme();
   const styles = useStyles();
   const knownFacts = facts.filter(({ value }) => (value ?? '') !== '');
   if (knownFacts.length === 0) {
     return null;
   }
+  const isStacked =
+    isCompact ||
+    knownFacts.some(
+      ({ value }) => String(value).length > MAX_COLUMN_VALUE_LENGTH,
+    );
+
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, !isStacked && styles.columns]}>
       {knownFacts.map(({ icon, label, value }) => (
-        <View key={icon} accessible style={styles.tile}>
+        <View
+          key={icon}
+          accessible
+          style={[styles.tile, isStacked ? styles.rowTile : styles.columnTile]}
+        >
           <Icon name={icon} size="md" color="textMuted" />
           <View style={styles.texts}>
             <AppText variant="heading">{value}</AppText>
@@ -33,15 +47,20 @@ export function FactTiles({ facts }: { facts: Fact[] }): ReactElement | null {
   );
 }
 
-const useStyles = createStyleHook(({ colors, spacing, radii, isCompact }) => ({
-  tiles: { flexDirection: isCompact ? 'column' : 'row', gap: spacing.sm },
+const useStyles = createStyleHook(({ colors, spacing, radii }) => ({
+  tiles: { gap: spacing.sm },
+  columns: { flexDirection: 'row' },
   tile: {
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
-    ...(isCompact
-      ? { flexDirection: 'row', alignItems: 'center', gap: spacing.md }
-      : { flex: 1, gap: spacing.xs }),
+  },
+  columnTile: { flex: 1, gap: spacing.xs, paddingRight: spacing.xs },
+  rowTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
   },
   texts: { flexShrink: 1 },
 }));

@@ -21,7 +21,6 @@ export function HistoryFooter({
     return (
       <Banner
         icon="history"
-        tone="neutral"
         message={t('unreachable.history')}
         action={{
           label: t('common:retry'),

@@ -7,7 +7,6 @@ import { useDayStart } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppNavigation } from '../../navigation/hooks';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
-import { STATUS_STYLES } from './statusStyles';
 
 /** Today's first unfinished task. Back from it leads to the list. */
 export function NextTaskLink(): ReactElement | null {
@@ -22,7 +21,6 @@ export function NextTaskLink(): ReactElement | null {
   if (!task) {
     return null;
   }
-  const { icon, tone } = STATUS_STYLES[task.status];
 
   function openTask(taskId: string): void {
     navigation.reset({
@@ -37,8 +35,8 @@ export function NextTaskLink(): ReactElement | null {
       <ListGroup>
         <ListRow
           isEmphasized
-          icon={icon}
-          iconColor={tone}
+          icon="home-outline"
+          iconColor="primary"
           label={task.property.name}
           description={formatWindowWithDay(
             task.windowStart,

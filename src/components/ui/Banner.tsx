@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { createStyleHook, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -10,6 +12,8 @@ interface BannerProps {
   icon: IconName;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Pass false for content that is part of the screen, such as a task's notes. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -17,48 +21,58 @@ export function Banner({
   icon,
   tone = 'warning',
   action,
+  isAnnounced = true,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const liveRegionProps = useLiveRegion(isAnnounced ? message : undefined);
   return (
     <View
-      aria-live="polite"
+      {...liveRegionProps}
       style={[styles.banner, { backgroundColor: tones[tone].tint }]}
     >
       <View style={styles.message}>
-        <Icon name={icon} size="md" color={tone} />
+        <LeadingIcon textVariant="small" name={icon} size="md" color={tone} />
         <AppText variant="small" color={tone} style={styles.text}>
           {message}
         </AppText>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="smallStrong" color={tone}>
+          <AppText
+            variant="smallStrong"
+            color={tone}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
-          <Icon name="chevron-right" size="sm" color={tone} />
         </Touchable>
       )}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ spacing, radii, sizes }) => ({
-  banner: { borderRadius: radii.control },
+const useStyles = createStyleHook(({ spacing, radii, sizes, isCompact }) => ({
+  banner: {
+    flexDirection: isCompact ? 'column' : 'row',
+    borderRadius: radii.control,
+  },
   message: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
+    alignSelf: isCompact ? 'stretch' : 'center',
   },
   text: { flex: 1 },
+  actionLabel: { textDecorationLine: 'underline' },
   action: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.lg,
-    paddingHorizontal: spacing.md,
+    minWidth: sizes.touchTarget,
+    marginTop: isCompact ? -spacing.lg : 0,
+    paddingRight: spacing.lg,
   },
 }));

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { createStyleHook, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
 import type { ForegroundColor } from './foregroundColor';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 
 interface IconLabelProps {
   icon: IconName;
@@ -22,7 +23,7 @@ export function IconLabel({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size="sm" color={color} />
+      <LeadingIcon textVariant={variant} name={icon} size="sm" color={color} />
       <AppText variant={variant} color={color}>
         {label}
       </AppText>

@@ -61,7 +61,10 @@ export function ListRow({
             {label}
           </AppText>
           {value !== undefined && (
-            <AppText variant="small" color={valueColor}>
+            <AppText
+              variant={valueColor === 'primary' ? 'smallStrong' : 'small'}
+              color={valueColor}
+            >
               {value}
             </AppText>
           )}
@@ -112,7 +115,7 @@ const useStyles = createStyleHook(({ spacing, sizes, opacities }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.row,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
   labelAndValue: {

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { createStyleHook, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 
 interface StateMessageProps {
-  icon: IconName;
+  /** Null shows a spinner. */
+  icon: IconName | null;
   tone?: Tone;
   title: string;
   titleVariant?: 'heading' | 'title' | 'display';
@@ -22,20 +25,25 @@ export function StateMessage({
   icon,
   tone = 'primary',
   title,
-  titleVariant = 'heading',
   message,
   isFullHeight = false,
+  titleVariant = isFullHeight && message ? 'title' : 'heading',
   children,
   style,
 }: StateMessageProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const liveRegionProps = useLiveRegion(title, message);
   return (
     <View style={[styles.container, isFullHeight && styles.fullHeight, style]}>
       <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-        <Icon name={icon} size="xl" color={tone} />
+        {icon ? (
+          <Icon name={icon} size="xl" color={tone} />
+        ) : (
+          <Spinner size="large" color={tone} />
+        )}
       </View>
-      <View aria-live="polite" style={styles.stack}>
+      <View {...liveRegionProps} style={styles.stack}>
         <AppText role="heading" variant={titleVariant} isCentered>
           {title}
         </AppText>
@@ -45,7 +53,7 @@ export function StateMessage({
           </AppText>
         )}
       </View>
-      {children ? <View style={styles.stack}>{children}</View> : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -68,4 +76,5 @@ const useStyles = createStyleHook(({ spacing, sizes, radii }) => ({
     borderRadius: radii.pill,
   },
   stack: { gap: spacing.sm },
+  actions: { gap: spacing.sm, marginTop: spacing.xs },
 }));

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import { useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
+
+/** The alpha byte of a #RRGGBBAA color: 40% opacity. */
+const TRACK_ALPHA = '66';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -18,6 +21,8 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // Android's thumb is larger than its track, so a white one disappears on a card.
+  const hasTintedThumb = value && Platform.OS !== 'ios';
   return (
     <ListRow
       {...rowProps}
@@ -31,8 +36,13 @@ export function SwitchRow({
           value={value}
           onValueChange={onValueChange}
           disabled={rowProps.isDisabled}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          thumbColor={colors.onBrand}
+          trackColor={{
+            false: colors.controlBorder,
+            true: hasTintedThumb
+              ? `${colors.primary}${TRACK_ALPHA}`
+              : colors.primary,
+          }}
+          thumbColor={hasTintedThumb ? colors.primary : colors.onBrand}
         />
       }
     />

@@ -10,12 +10,15 @@ interface TextFieldProps extends Omit<
   'style' | 'onFocus' | 'onBlur'
 > {
   label: string;
+  /** For a field under a SectionHeading of the same text. */
+  isLabelHidden?: boolean;
   icon?: IconName;
   error?: string;
 }
 
 export function TextField({
   label,
+  isLabelHidden = false,
   icon,
   error,
   ...inputProps
@@ -25,9 +28,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="smallStrong" color="textSecondary">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="smallStrong" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       <View
         style={[
           styles.frame,

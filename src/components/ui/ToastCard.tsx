@@ -15,7 +15,7 @@ interface ToastCardProps {
   onDismiss: (toastId: number) => void;
 }
 
-/** The timer runs only while the toast is rendered, so none expires unseen. */
+/** A press dismisses it. The timer runs only while the toast is rendered, so none expires unseen. */
 export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   const styles = useStyles();
   const { id, message, detail, icon = 'information-outline', action } = toast;
@@ -28,7 +28,11 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   }, [id, characterCount, onDismiss]);
   return (
     <FadeIn style={styles.toast}>
-      <View accessible role="alert" style={styles.message}>
+      <Touchable
+        role="alert"
+        onPress={() => onDismiss(id)}
+        style={styles.message}
+      >
         <Icon name={icon} size="md" color="onToast" />
         <View style={styles.texts}>
           <AppText variant="smallStrong" color="onToast">
@@ -40,7 +44,7 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
             </AppText>
           )}
         </View>
-      </View>
+      </Touchable>
       {action && (
         <Touchable
           style={styles.action}
@@ -81,6 +85,7 @@ const useStyles = createStyleHook(
       alignItems: 'flex-end',
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
+      marginTop: isCompact ? -spacing.md : 0,
       paddingHorizontal: spacing.lg,
     },
   }),

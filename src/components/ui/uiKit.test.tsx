@@ -74,6 +74,15 @@ describe('a toast', () => {
     expect(screen.queryByText('Saved')).toBeNull();
   });
 
+  it('is dismissed by a press', () => {
+    renderInApp(<ToastScreen />);
+    fireEvent.press(screen.getByText('Show'));
+
+    fireEvent.press(screen.getByRole('alert'));
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
   it('moves into an open sheet, and back to the screen when it closes', () => {
     renderInApp(<ToastScreen />);
     fireEvent.press(screen.getByText('Show'));
@@ -95,6 +104,15 @@ it.each(['isBusy', 'isDisabled'])('a button with %s ignores a press', prop => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it("a sheet closes on Android's back button", () => {
+  const onClose = jest.fn();
+  renderInApp(<ModalSheet isVisible title="Sheet" onClose={onClose} />);
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 it('a switch row toggles on a press of its label', () => {

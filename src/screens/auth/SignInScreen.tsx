@@ -6,6 +6,7 @@ import {
   AppText,
   Banner,
   Button,
+  FieldError,
   Icon,
   LogoMark,
   Screen,
@@ -30,6 +31,9 @@ export function SignInScreen(): ReactElement {
   // A worker who went back from the code step may hold a code that still works.
   const mayHaveCode =
     failure === 'rateLimited' && email.trim().toLowerCase() === account.email;
+
+  const isEmailRejected =
+    failure === 'invalidEmail' || failure === 'accountNotFound';
 
   function sendCode(): void {
     if (!isPlausibleEmail(email)) {
@@ -62,7 +66,7 @@ export function SignInScreen(): ReactElement {
           label={t('email.label')}
           icon="email-outline"
           value={email}
-          error={failure ? t(`failures.${failure}`) : undefined}
+          error={isEmailRejected ? t(`failures.${failure}`) : undefined}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -74,6 +78,9 @@ export function SignInScreen(): ReactElement {
             setFailure(null);
           }}
         />
+        {failure && !isEmailRejected && (
+          <FieldError message={t(`failures.${failure}`)} />
+        )}
         <Button label={t('email.send')} isBusy={isPending} onPress={sendCode} />
         {mayHaveCode && (
           <Button

@@ -49,7 +49,7 @@ function Checklist({ task }: { task: TaskView }): ReactElement {
     <Screen header={header}>
       {!isEditable && (
         <Banner
-          icon="information-outline"
+          icon="lock-outline"
           tone="primary"
           message={t(task.status === 'completed' ? 'readOnly' : 'notStarted')}
         />

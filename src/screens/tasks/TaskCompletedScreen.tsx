@@ -49,7 +49,6 @@ function CompletionProblem({
             : 'clipboard-alert-outline'
         }
         tone="error"
-        titleVariant="title"
         title={t(`completed.${outcome}.title`)}
         message={t(`completed.${outcome}.message`)}
       />

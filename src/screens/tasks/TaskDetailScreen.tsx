@@ -24,6 +24,15 @@ function TaskDetail({ task }: { task: TaskView }): ReactElement {
   const { typography } = useTheme();
   const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
   const { property } = task;
+  // Once the worker is inside, the checklist and photos matter more than the way there.
+  const isInProgress = task.status === 'in_progress';
+  const workCards = (
+    <>
+      <TaskLinks task={task} />
+      <TaskPhotosCard task={task} />
+      <TaskReportsCard task={task} />
+    </>
+  );
 
   return (
     <Screen
@@ -43,8 +52,13 @@ function TaskDetail({ task }: { task: TaskView }): ReactElement {
       <StatusTimeline task={task} />
       <SiteActions task={task} />
       {task.notes ? (
-        <Banner icon="message-text-outline" message={task.notes} />
+        <Banner
+          icon="message-text-outline"
+          message={task.notes}
+          isAnnounced={false}
+        />
       ) : null}
+      {isInProgress && workCards}
       <AddressCard property={property} />
       {property.checkinInstructions ? (
         <Card>
@@ -56,9 +70,7 @@ function TaskDetail({ task }: { task: TaskView }): ReactElement {
       ) : null}
       <GuestsCard task={task} />
       <LinenCard task={task} />
-      <TaskPhotosCard task={task} />
-      <TaskLinks task={task} />
-      <TaskReportsCard task={task} />
+      {!isInProgress && workCards}
     </Screen>
   );
 }

@@ -87,7 +87,9 @@ export function TaskListScreen({ tab }: { tab: TaskTab }): ReactElement {
         isRetrying={isRefreshing}
       />
     ) : (
-      <TaskListSkeleton rowCount={3} />
+      <View style={styles.cell}>
+        <TaskListSkeleton rowCount={3} />
+      </View>
     );
   }
 

@@ -67,7 +67,7 @@ export function createTaskAlert(
     };
   }
 
-  const { formatDay, formatWindow } = createFormatter({
+  const { formatWindowWithDay } = createFormatter({
     language: findBestLanguage([i18n.language]),
     uses24HourClock: services.locale.uses24HourClock(),
   });
@@ -77,7 +77,7 @@ export function createTaskAlert(
     id: task.id,
     title: t(`single.${type}`, { propertyName: task.property.name }),
     // Not "Tomorrow", since a notification may be read on the next day.
-    body: `${formatDay(task.windowStart)}, ${formatWindow(task.windowStart, task.windowEnd)}`,
+    body: formatWindowWithDay(task.windowStart, task.windowEnd),
     payload: isRemoval(type) ? null : { type: payloadType, taskId: task.id },
   };
 }

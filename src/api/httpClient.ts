@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { UploadRequest, UploadService } from '../services/UploadService';
 import { ApiError, UnreachableError } from './errors';
 import { zAccessRefusal, zErrorBody, zTaskConflict } from './generated/zod.gen';
+import { createRequestResender } from './requestResender';
 import { uploadWithStallTimeout } from './upload';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -52,6 +53,8 @@ export interface HttpClient {
     upload: FileUpload,
   ): Promise<Body>;
   getHeaders(): Promise<Record<string, string>>;
+  /** Aborts the running requests and sends them again. Call it when the network changes. */
+  resendRequests: () => void;
 }
 
 function parseJson(text: string): unknown {
@@ -68,6 +71,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
+  const resender = createRequestResender();
 
   async function getHeaders(): Promise<Record<string, string>> {
     return options.getToken
@@ -110,12 +114,22 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
 
   return {
     getHeaders,
+    resendRequests: resender.resendRequests,
 
     async sendRequest(method, path, schema, { params, data } = {}) {
       const headers = await getHeaders();
       const sentAt = Date.now();
-      const response = await client
-        .request<unknown>({ method, url: path, params, data, headers })
+      const response = await resender
+        .runRequest(signal =>
+          client.request<unknown>({
+            method,
+            url: path,
+            params,
+            data,
+            headers,
+            signal,
+          }),
+        )
         .catch(() => throwUnreachable(`no response for path=${path}`));
       const receivedAt = Date.now();
       const body = parseResponse(path, response.status, response.data, schema);
@@ -132,12 +146,13 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
         url: options.apiUrl + path,
         headers: await getHeaders(),
       };
-      const response = await uploadWithStallTimeout(
-        options.uploads,
-        request,
-      ).catch(() =>
-        throwUnreachable(`no response for the upload to path=${path}`),
-      );
+      const response = await resender
+        .runRequest(signal =>
+          uploadWithStallTimeout(options.uploads, { ...request, signal }),
+        )
+        .catch(() =>
+          throwUnreachable(`no response for the upload to path=${path}`),
+        );
       return parseResponse(
         path,
         response.status,

@@ -14,7 +14,7 @@ function startUpload() {
     });
   const result = uploadWithStallTimeout(
     { uploadFile },
-    { onProgress: () => {} },
+    { onProgress: () => {}, signal: new AbortController().signal },
   );
   return { transfer, result };
 }

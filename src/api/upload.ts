@@ -12,10 +12,12 @@ const RESPONSE_TIMEOUT_MS = 60_000;
 /** Uploads with a timeout that measures time without progress. */
 export async function uploadWithStallTimeout(
   uploads: UploadService,
-  request: Omit<UploadRequest, 'signal'>,
+  request: UploadRequest,
 ): Promise<UploadResponse> {
   const controller = new AbortController();
-  let timer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  const abortUpload = (): void => controller.abort();
+  request.signal.addEventListener('abort', abortUpload);
+  let timer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
   let isSettled = false;
 
   function handleProgress(fraction: number): void {
@@ -24,7 +26,7 @@ export async function uploadWithStallTimeout(
     }
     clearTimeout(timer);
     timer = setTimeout(
-      () => controller.abort(),
+      abortUpload,
       fraction < 1 ? STALL_TIMEOUT_MS : RESPONSE_TIMEOUT_MS,
     );
     request.onProgress(fraction);

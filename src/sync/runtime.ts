@@ -83,7 +83,10 @@ export function createRuntime(services: Services): Runtime {
         worker: null,
         email: isSessionExpired ? session.worker.email : '',
         isSessionExpired,
-      }).catch(handleError);
+      })
+        // A full disk refuses the write, and the next launch must not reopen the session.
+        .catch(() => account.clear())
+        .catch(handleError);
       state.setState({ status: 'signed_out', session: null });
       await stopping;
     });
@@ -142,12 +145,17 @@ export function createRuntime(services: Services): Runtime {
           code.replace(/\s/g, ''),
         );
         const sessionToken = createSessionToken(credentials, worker.id);
-        await sessionToken
-          .saveToken(token)
-          .catch(createErrorHandler(crashReports, 'save_token'));
+        const tokenIssuedAt = await sessionToken.saveToken(token).then(
+          () => clock.getTime(),
+          (error: unknown) => {
+            crashReports.reportError(error, 'save_token');
+            // Makes a renewal due, which writes to the keychain again.
+            return 0;
+          },
+        );
         await updateAccount({
           worker,
-          tokenIssuedAt: clock.getTime(),
+          tokenIssuedAt,
           codeSentAt: null,
           isSessionExpired: false,
         });

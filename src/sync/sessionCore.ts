@@ -63,6 +63,8 @@ export interface SessionCore extends DeviceContext {
   synchronizeAccount: () => Promise<void>;
   /** Fetches the list and sends queued work without waiting for a backoff. Never rejects. */
   synchronize: () => Promise<void>;
+  /** Sends the running requests again, over the current network. */
+  resendRequests: () => void;
   stopSync(): void;
 }
 
@@ -107,16 +109,15 @@ export async function loadSessionCore({
     }
   }
 
-  const api = createWorkerApi(
-    createHttpClient({
-      apiUrl: services.config.apiUrl,
-      uploads: services.uploads,
-      getToken: token.getToken,
-      onClockSample: clock.recordSample,
-      onReachability: isReachable => refresher.setReachable(isReachable),
-      onUnauthorized,
-    }),
-  );
+  const http = createHttpClient({
+    apiUrl: services.config.apiUrl,
+    uploads: services.uploads,
+    getToken: token.getToken,
+    onClockSample: clock.recordSample,
+    onReachability: isReachable => refresher.setReachable(isReachable),
+    onUnauthorized,
+  });
+  const api = createWorkerApi(http);
   // The OS's network state is only a hint, so queries never pause for it.
   const queryClient = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false } },
@@ -124,28 +125,19 @@ export async function loadSessionCore({
   const queue = createPendingQueue(queueRecord);
   const changes = createEmitter<TaskChange[]>();
 
-  async function handleChanges(taskChanges: TaskChange[]): Promise<void> {
-    changes.emit(taskChanges);
-    for (const { type, task } of taskChanges) {
-      if (type === 'cancelled' || type === 'reassigned') {
-        await queue
-          .dropRemovedTask({
-            taskId: task.id,
-            propertyName: task.property.name,
-            reason: type,
-          })
-          .catch(handleSyncError);
-      }
-    }
-  }
-
   const cache = createTaskCache({
     api,
     queryClient,
     record: listRecord,
     clock,
     crashReports,
-    onChanges: handleChanges,
+    onChanges: changes.emit,
+    saveRemoval: ({ type, task }) =>
+      queue.dropRemovedTask({
+        taskId: task.id,
+        propertyName: task.property.name,
+        reason: type,
+      }),
     onSaveError: handleSyncError,
   });
   const tasks = createTaskViewStore(cache, queue);
@@ -155,6 +147,7 @@ export async function loadSessionCore({
     queue,
     photoFiles,
     workerId,
+    onSaveError: handleSyncError,
   });
   const replay = createQueueReplay({
     queue,
@@ -174,6 +167,7 @@ export async function loadSessionCore({
     api,
     queryClient,
     workerId,
+    isStopped: () => isStopped,
   });
   const runAccountSync = createAccountSync({
     device,
@@ -191,7 +185,7 @@ export async function loadSessionCore({
     onError: handleSyncError,
     onSuccess(isRecovery) {
       if (isRecovery) {
-        replay.retryNow();
+        replay.retryActions();
       }
       void synchronizeAccount();
       void photoLoader.prefetchReferencePhotos(
@@ -216,11 +210,19 @@ export async function loadSessionCore({
     uploadProgress: sender.uploadProgress,
     capture,
     photoLoader,
-    drafts: createReportDrafts({ record: draftsRecord, queue, capture, clock }),
+    drafts: createReportDrafts({
+      record: draftsRecord,
+      queue,
+      capture,
+      cache,
+      clock,
+      onSaveError: handleSyncError,
+    }),
     synchronizeAccount,
+    resendRequests: http.resendRequests,
 
     async synchronize() {
-      replay.retryNow();
+      replay.retryActions();
       await refresher.refresh();
       await replay.waitUntilIdle();
     },

@@ -36,13 +36,22 @@ function subscribeToSyncTriggers(core: SessionCore): Unsubscribe[] {
   const { services, refresher, i18n } = core;
   const handleLanguageChange = (): void => void core.synchronizeAccount();
   i18n.on('languageChanged', handleLanguageChange);
+  let isInitialReport = true;
+
+  function handleConnectivityChange(isConnected: boolean): void {
+    if (!isConnected) {
+      refresher.setReachable(false);
+    } else if (!isInitialReport) {
+      core.resendRequests();
+      void core.synchronize();
+    }
+    isInitialReport = false;
+  }
 
   return [
     () => i18n.off('languageChanged', handleLanguageChange),
     services.push.onMessage(() => void refresher.refresh()),
-    services.connectivity.onChange(isConnected =>
-      isConnected ? void core.synchronize() : refresher.setReachable(false),
-    ),
+    services.connectivity.onChange(handleConnectivityChange),
     services.appState.onChange(status => {
       if (status === 'active') {
         void core.synchronize();
@@ -86,7 +95,7 @@ export async function loadWorkerSession(
   const core = await loadSessionCore(options);
   const { push, crashReports } = core.services;
   await core.drafts
-    .discardSubmittedDrafts()
+    .discardObsoleteDrafts()
     .catch(createErrorHandler(crashReports, 'discard_drafts'));
   const site = await createSite(core);
   const notifier = createTaskNotifier(core);

@@ -1,4 +1,4 @@
-import { setUpBackend, WHOLE_JOB_EVENTS } from './support/fixture';
+import { setUpBackend, COMPLETED_TASK_EVENTS } from './support/fixture';
 import { waitUntil } from './support/SimulatedPhone';
 
 const createFixture = setUpBackend();
@@ -7,14 +7,14 @@ it('asks for a new sign-in when the token expires, then sends the queue', async 
   const { phone, task, worker, expireSessions, readEvents } =
     await createFixture();
   await phone.goOffline();
-  await phone.completeJob(task.id);
+  await phone.completeTask(task.id);
   await expireSessions();
   await phone.goOnline();
   await waitUntil(() => phone.status === 'signed_out');
 
   await phone.signIn(worker.email);
 
-  expect(await readEvents()).toEqual(WHOLE_JOB_EVENTS);
+  expect(await readEvents()).toEqual(COMPLETED_TASK_EVENTS);
 });
 
 it('launches offline into the stored list with an expired token', async () => {
@@ -37,6 +37,19 @@ it('stays signed in while the keychain fails', async () => {
   expect(phone.status).toBe('signed_in');
 });
 
+it('stores the token later when the keychain failed at sign-in', async () => {
+  const { phone, worker } = await createFixture();
+  await phone.runtime.signOut();
+  phone.device.setState({ isKeychainFailing: true });
+  await phone.signIn(worker.email);
+  phone.device.setState({ isKeychainFailing: false });
+  await phone.session.synchronizeAccount();
+
+  await phone.restart();
+
+  await expect(phone.session.api.getTaskList(null)).resolves.toBeDefined();
+});
+
 it('renews a token that is over a day old', async () => {
   const { phone } = await createFixture();
   await phone.runtime.account.update(account => ({
@@ -46,7 +59,7 @@ it('renews a token that is over a day old', async () => {
 
   await phone.session.synchronizeAccount();
 
-  expect(phone.network.answeredRequests).toContain('POST /auth/refresh');
+  expect(phone.network.servedRequests).toContain('POST /auth/refresh');
 });
 
 it('sends a language that was chosen offline', async () => {
@@ -75,7 +88,7 @@ it('revokes the token on sign-out', async () => {
 
   await phone.runtime.signOut();
   await waitUntil(() =>
-    phone.network.answeredRequests.includes('POST /auth/sign-out'),
+    phone.network.servedRequests.includes('POST /auth/sign-out'),
   );
 
   expect((await fetch(`${backend.apiUrl}/me`, { headers })).status).toBe(401);
@@ -83,7 +96,7 @@ it('revokes the token on sign-out', async () => {
 
 it('erases the cached tasks and confirmed photos on sign-out', async () => {
   const { phone, task } = await createFixture();
-  await phone.completeJob(task.id);
+  await phone.completeTask(task.id);
   await phone.synchronize();
 
   await phone.runtime.signOut();
@@ -97,7 +110,7 @@ describe('another worker on a phone with unsent work', () => {
     const fixture = await createFixture();
     const { phone, task, colleague } = fixture;
     await phone.goOffline();
-    await phone.completeJob(task.id);
+    await phone.completeTask(task.id);
     await phone.runtime.signOut();
     await phone.goOnline();
     await phone.signIn(colleague.email);
@@ -115,7 +128,7 @@ describe('another worker on a phone with unsent work', () => {
   it('sends none of it', async () => {
     const { phone, task } = await createSharedPhone();
 
-    expect(phone.network.answeredRequests.join()).not.toContain(task.id);
+    expect(phone.network.servedRequests.join()).not.toContain(task.id);
   });
 
   it('leaves it for the first worker to send', async () => {
@@ -124,6 +137,6 @@ describe('another worker on a phone with unsent work', () => {
 
     await phone.signIn(worker.email);
 
-    expect(await readEvents()).toEqual(WHOLE_JOB_EVENTS);
+    expect(await readEvents()).toEqual(COMPLETED_TASK_EVENTS);
   });
 });

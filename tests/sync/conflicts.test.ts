@@ -1,11 +1,11 @@
-import { setUpBackend, WHOLE_JOB_EVENTS } from './support/fixture';
+import { setUpBackend, COMPLETED_TASK_EVENTS } from './support/fixture';
 
 const createFixture = setUpBackend();
 
-async function createOfflineJob() {
+async function completeTaskOffline() {
   const fixture = await createFixture();
   await fixture.phone.goOffline();
-  const photoIds = await fixture.phone.completeJob(fixture.task.id);
+  const photoIds = await fixture.phone.completeTask(fixture.task.id);
   return { ...fixture, photoIds };
 }
 
@@ -18,23 +18,23 @@ const EDITS = {
 };
 
 describe.each(Object.keys(EDITS))(
-  'a job done offline that is refused as %s',
+  'a task done offline that is refused as %s',
   reason => {
-    async function createRefusedJob() {
-      const fixture = await createOfflineJob();
+    async function createRefusedTask() {
+      const fixture = await completeTaskOffline();
       await EDITS[reason](fixture);
       await fixture.phone.goOnline();
       return fixture;
     }
 
     it('gives one notice', async () => {
-      const { phone, task } = await createRefusedJob();
+      const { phone, task } = await createRefusedTask();
 
       expect(phone.notices).toMatchObject([{ taskId: task.id, reason }]);
     });
 
     it('keeps its photos on the phone or on the server', async () => {
-      const { phone, task, photoIds } = await createRefusedJob();
+      const { phone, task, photoIds } = await createRefusedTask();
 
       const retained = [
         ...phone.actions,
@@ -47,7 +47,7 @@ describe.each(Object.keys(EDITS))(
 );
 
 it("shows the server's status after a refused Start", async () => {
-  const fixture = await createOfflineJob();
+  const fixture = await completeTaskOffline();
   await EDITS.start_too_early(fixture);
 
   await fixture.phone.goOnline();
@@ -56,7 +56,7 @@ it("shows the server's status after a refused Start", async () => {
 });
 
 it('keeps a notice across a restart until it is acknowledged', async () => {
-  const fixture = await createOfflineJob();
+  const fixture = await completeTaskOffline();
   await EDITS.cancelled(fixture);
   await fixture.phone.goOnline();
 
@@ -66,7 +66,7 @@ it('keeps a notice across a restart until it is acknowledged', async () => {
 });
 
 it('uploads the retained photos when the task returns and is accepted again', async () => {
-  const fixture = await createOfflineJob();
+  const fixture = await completeTaskOffline();
   const { phone, task, worker, backOffice, readEvents } = fixture;
   await EDITS.reassigned(fixture);
   await phone.goOnline();
@@ -141,9 +141,9 @@ it('completes a task although a required item was added after the offline Start'
     text: 'Mop',
     required: true,
   });
-  await phone.completeJob(task.id);
+  await phone.completeTask(task.id);
 
   await phone.goOnline();
 
-  expect(await readEvents()).toEqual(WHOLE_JOB_EVENTS);
+  expect(await readEvents()).toEqual(COMPLETED_TASK_EVENTS);
 });

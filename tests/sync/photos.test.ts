@@ -1,24 +1,25 @@
 import { getPhotoFileName } from '../../src/sync/photos/photoFileNames';
 import { prunePhotoFiles } from '../../src/sync/photos/photoPruning';
 import { setUpBackend } from './support/fixture';
+import { waitUntil } from './support/SimulatedPhone';
 
 const createFixture = setUpBackend();
 
 afterEach(() => jest.restoreAllMocks());
 
-/** A job completed offline whose only after photo has lost its file. */
-async function createJobWithMissingFile() {
+/** A task completed offline whose only after photo has lost its file. */
+async function createTaskWithMissingFile() {
   const fixture = await createFixture();
   const { phone, task, worker } = fixture;
   await phone.goOffline();
-  const [, afterPhotoId] = await phone.completeJob(task.id);
+  const [, afterPhotoId] = await phone.completeTask(task.id);
   phone.disk.files.delete(getPhotoFileName(worker.id, afterPhotoId));
   await phone.goOnline();
   return { ...fixture, afterPhotoId };
 }
 
 it('marks a photo as failed when its file is missing', async () => {
-  const { phone, task } = await createJobWithMissingFile();
+  const { phone, task } = await createTaskWithMissingFile();
 
   expect(phone.findTask(task.id).photos[1]).toMatchObject({
     uploadState: 'failed',
@@ -27,7 +28,7 @@ it('marks a photo as failed when its file is missing', async () => {
 });
 
 it('completes the task once a failed photo is replaced', async () => {
-  const { phone, task } = await createJobWithMissingFile();
+  const { phone, task } = await createTaskWithMissingFile();
 
   await phone.addPhoto(task.id, 'after');
   await phone.synchronize();
@@ -36,7 +37,7 @@ it('completes the task once a failed photo is replaced', async () => {
 });
 
 it('reopens the task with a notice when its only after photo is deleted', async () => {
-  const { phone, task, afterPhotoId } = await createJobWithMissingFile();
+  const { phone, task, afterPhotoId } = await createTaskWithMissingFile();
 
   await phone.session.commands.deletePhoto(task.id, afterPhotoId);
   await phone.synchronize();
@@ -83,6 +84,32 @@ it('deletes a photo on the server when the response to its upload was lost', asy
   ).toEqual([]);
 });
 
+it('does not upload a photo again when the list shows that it arrived', async () => {
+  const { phone, task } = await createFixture({ status: 'accepted' });
+  phone.network.failOnce(/photos/, 'hold_response');
+  await phone.addPhoto(task.id, 'before');
+  await waitUntil(phone.network.hasHeldResponse);
+  await phone.session.refresher.refresh();
+
+  await phone.restart();
+  await phone.synchronize();
+
+  expect(phone.actions).toEqual([]);
+  expect(
+    phone.network.servedRequests.filter(request => request.endsWith('/photos')),
+  ).toHaveLength(1);
+});
+
+it('does not delete a waiting photo after an offline Complete', async () => {
+  const { phone, task } = await createFixture();
+  await phone.goOffline();
+  const [photoId] = await phone.completeTask(task.id);
+
+  await phone.session.commands.deletePhoto(task.id, photoId);
+
+  expect(phone.findTask(task.id).photos).toHaveLength(2);
+});
+
 it('counts unsent photos toward the limit of 30', async () => {
   const { phone, task } = await createFixture({ status: 'accepted' });
   await phone.goOffline();
@@ -120,7 +147,7 @@ describe('pruning, two days later', () => {
 
   it('deletes the confirmed photos of a completed task', async () => {
     const { phone, task } = await createFixture();
-    await phone.completeJob(task.id);
+    await phone.completeTask(task.id);
     await phone.synchronize();
 
     await pruneTwoDaysLater(phone);
@@ -131,7 +158,7 @@ describe('pruning, two days later', () => {
   it('keeps unsent photos', async () => {
     const { phone, task } = await createFixture();
     await phone.goOffline();
-    await phone.completeJob(task.id);
+    await phone.completeTask(task.id);
 
     await pruneTwoDaysLater(phone);
 
@@ -141,7 +168,7 @@ describe('pruning, two days later', () => {
   it('keeps the photos of a queue that could not be read', async () => {
     const { phone, task, worker } = await createFixture();
     await phone.goOffline();
-    await phone.completeJob(task.id);
+    await phone.completeTask(task.id);
     const queueKey = `nitida/${worker.id}/queue`;
     phone.disk.items.set(queueKey, phone.disk.items.get(queueKey).slice(0, -1));
     await phone.restart();

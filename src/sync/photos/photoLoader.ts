@@ -27,6 +27,7 @@ interface PhotoLoaderOptions {
   api: WorkerApi;
   queryClient: QueryClient;
   workerId: string;
+  isStopped: () => boolean;
 }
 
 export function createPhotoLoader({
@@ -34,6 +35,7 @@ export function createPhotoLoader({
   api,
   queryClient,
   workerId,
+  isStopped,
 }: PhotoLoaderOptions): PhotoLoader {
   const { config, photoFiles } = services;
 
@@ -101,9 +103,13 @@ export function createPhotoLoader({
       const queries = items
         .map(getReferencePhotoQuery)
         .filter(query => query !== null);
-      for (const query of new Map(
-        queries.map(item => [item.queryKey[1], item]),
-      ).values()) {
+      const queriesByDigest = new Map(
+        queries.map(query => [query.queryKey[1], query]),
+      );
+      for (const query of queriesByDigest.values()) {
+        if (isStopped()) {
+          return;
+        }
         await queryClient.prefetchQuery(query);
       }
     },

@@ -29,7 +29,7 @@ export function getBlockReason(
     if (!task) {
       return 'task_removed';
     }
-    // When the server holds the photo, the response was lost and a repeat confirms it.
+    // When the server holds the photo, the response was lost and the sender confirms it.
     const isOnServer = task.photos.some(({ id }) => id === action.id);
     if (task.status === 'completed' && !isOnServer) {
       return 'task_completed';
@@ -82,6 +82,11 @@ export function selectNextAction(
 ): PendingAction | undefined {
   const transition = actions.find(isTransition);
   if (transition && transition.action !== 'complete') {
+    return transition;
+  }
+  // An Accept behind Complete means that the task was reset. The uploads need
+  // that Accept, so Complete goes first and is refused.
+  if (actions.some(({ action }) => action === 'accept')) {
     return transition;
   }
   const others = actions.filter(

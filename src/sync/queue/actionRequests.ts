@@ -22,6 +22,12 @@ export function removePhoto(task: Task, photoId: string): Task {
   return { ...task, photos: task.photos.filter(({ id }) => id !== photoId) };
 }
 
+/** A delayed response must not replace a later state that the list already holds. */
+export function createReplacement(task: Task): TaskUpdate {
+  return current =>
+    Date.parse(current.updatedAt) > Date.parse(task.updatedAt) ? current : task;
+}
+
 function createUpload(
   action: PendingUpload,
   { workerId, onProgress }: RequestContext,
@@ -54,14 +60,14 @@ export async function sendActionRequest(
         at,
         requiredItemIds: action.requiredItemIds,
       });
-      return () => task;
+      return createReplacement(task);
     }
     case 'tick': {
       const task = await api.sendTick(taskId, action.itemId, {
         checked: action.checked,
         at,
       });
-      return () => task;
+      return createReplacement(task);
     }
     case 'upload_photo': {
       const photo = await api.uploadTaskPhoto(

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { type ApiError, isPermanentRefusal } from '../../api/errors';
+import type { Task } from '../../api/generated';
 import type { WorkerApi } from '../../api/workerApi';
 import {
   hasReachedStatus,
@@ -10,7 +11,11 @@ import type { PhotoFileService } from '../../services/PhotoFileService';
 import { getPhotoFileName } from '../photos/photoFileNames';
 import type { ReadonlyStore } from '../storage/recordStorage';
 import type { TaskCache, TaskUpdate } from '../tasks/taskCache';
-import { removePhoto, sendActionRequest } from './actionRequests';
+import {
+  createReplacement,
+  removePhoto,
+  sendActionRequest,
+} from './actionRequests';
 import {
   isContent,
   isTransition,
@@ -24,8 +29,10 @@ export type UploadProgress = Record<string, number | undefined>;
 
 export interface ActionSender {
   uploadProgress: ReadonlyStore<UploadProgress>;
-  /** Sends `action` and applies the answer. Rejects when the action must be retried. */
+  /** Sends `action` and applies the response. Rejects when the action must be retried. */
   sendAction(action: PendingAction): Promise<void>;
+  /** Whether the server confirmed `action`, which is queued only because a write failed. */
+  isConfirmed(action: PendingAction): boolean;
 }
 
 interface ActionSenderOptions {
@@ -34,6 +41,21 @@ interface ActionSenderOptions {
   queue: PendingQueue;
   photoFiles: PhotoFileService;
   workerId: string;
+  onSaveError: (error: unknown) => void;
+}
+
+/** Whether the server's `task` already shows the effect of `action`. */
+function isApplied(action: PendingAction, task: Task): boolean {
+  if (isTransition(action)) {
+    return hasReachedStatus(task.status, TRANSITIONS[action.action].to);
+  }
+  if (action.action === 'tick') {
+    const item = task.checklist.find(({ id }) => id === action.itemId);
+    return (
+      task.status === 'completed' && Boolean(item?.checkedAt) === action.checked
+    );
+  }
+  return task.photos.some(({ id }) => id === action.id);
 }
 
 export function createActionSender({
@@ -42,27 +64,42 @@ export function createActionSender({
   queue,
   photoFiles,
   workerId,
+  onSaveError,
 }: ActionSenderOptions): ActionSender {
   const uploadProgress = createStore<UploadProgress>(() => ({}));
+  const confirmedIds = new Set<string>();
 
-  // The cache changes before the queue, so the screen never steps back in between.
+  // The list is stored before the queue changes, so a restart in between shows no earlier state.
+  async function saveConfirmations(): Promise<void> {
+    const actionIds = [...confirmedIds];
+    await cache.saveList();
+    await queue.removeActions(actionIds);
+    actionIds.forEach(id => confirmedIds.delete(id));
+  }
+
   async function confirmAction(
     action: PendingAction,
     update: TaskUpdate,
   ): Promise<void> {
-    if (isTransition(action) && !cache.findTask(action.taskId)) {
+    if (
+      isTransition(action) &&
+      cache.getState().isLoaded &&
+      !cache.findTask(action.taskId)
+    ) {
       // The task returned to this worker. Its photos are unblocked once it is in the list.
       await cache.refreshList();
     }
-    await cache.applyConfirmation(action.taskId, update);
-    await queue.removeAction(action.id);
+    cache.applyConfirmation(action.taskId, update);
+    confirmedIds.add(action.id);
+    // A full disk must not keep the task's later actions from being sent.
+    await saveConfirmations().catch(onSaveError);
   }
 
   async function handleRemovedTask(action: PendingAction): Promise<void> {
     // Only the list tells a cancellation from a reassignment.
     await cache.refreshList();
     if (cache.findTask(action.taskId)) {
-      // The task was reassigned and returned in the meantime; the next attempt settles it.
+      // The task was reassigned and returned in the meantime; the next attempt resolves it.
       return;
     }
     if (!isContent(action)) {
@@ -86,13 +123,11 @@ export function createActionSender({
       return handleRemovedTask(action);
     }
     if (task) {
-      if (
-        isTransition(action) &&
-        hasReachedStatus(task.status, TRANSITIONS[action.action].to)
-      ) {
-        return confirmAction(action, () => task);
+      if (isApplied(action, task)) {
+        return confirmAction(action, createReplacement(task));
       }
-      await cache.applyConfirmation(task.id, () => task);
+      cache.applyConfirmation(task.id, createReplacement(task));
+      await cache.saveList();
       if (action.action === 'upload_photo' && !isActiveStatus(task.status)) {
         // The task's status now blocks the photo, until that status changes.
         return;
@@ -105,8 +140,17 @@ export function createActionSender({
 
   return {
     uploadProgress,
+    isConfirmed: action => confirmedIds.has(action.id),
 
     async sendAction(action) {
+      if (confirmedIds.has(action.id)) {
+        return saveConfirmations();
+      }
+      const task = cache.findTask(action.taskId);
+      if (action.action === 'upload_photo' && task && isApplied(action, task)) {
+        // The response to the upload was lost, and the list shows the photo.
+        return confirmAction(action, current => current);
+      }
       if (
         isUpload(action) &&
         !(await photoFiles.findFileUri(getPhotoFileName(workerId, action.id)))

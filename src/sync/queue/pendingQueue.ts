@@ -43,7 +43,7 @@ export interface PendingQueue extends ReadonlyStore<QueueState> {
   updateActions(
     getNextActions: (actions: PendingAction[]) => PendingAction[],
   ): Promise<void>;
-  removeAction(actionId: string): Promise<void>;
+  removeActions(actionIds: readonly string[]): Promise<void>;
   /** Keeps a photo or report in the queue until the worker retries or discards it. */
   markFailed(actionId: string, failure: ActionFailure): Promise<void>;
   /** Drops a refused action with those that depend on it, unless it was dropped already. */
@@ -58,6 +58,24 @@ export interface PendingQueue extends ReadonlyStore<QueueState> {
 
 function isProgress(action: PendingAction): boolean {
   return isTransition(action) || action.action === 'tick';
+}
+
+/** The actions that fail with `refused`. A later Accept starts the task anew, and does not. */
+function getDependentActions(
+  actions: PendingAction[],
+  refused: PendingAction,
+): PendingAction[] {
+  const taskActions = actions.filter(({ taskId }) => taskId === refused.taskId);
+  if (!isProgress(refused)) {
+    return taskActions.filter(({ action }) => action === refused.action);
+  }
+  const refusedIndex = taskActions.findIndex(({ id }) => id === refused.id);
+  const acceptIndex = taskActions.findIndex(
+    ({ action }, index) => action === 'accept' && index > refusedIndex,
+  );
+  return taskActions
+    .slice(0, acceptIndex === -1 ? undefined : acceptIndex)
+    .filter(isProgress);
 }
 
 /** Drops the task's actions that `shouldDrop` selects, and replaces its notice. */
@@ -95,8 +113,10 @@ export function createPendingQueue(
     subscribe: record.subscribe,
     updateActions,
 
-    removeAction: actionId =>
-      updateActions(actions => actions.filter(({ id }) => id !== actionId)),
+    removeActions: actionIds =>
+      updateActions(actions =>
+        actions.filter(({ id }) => !actionIds.includes(id)),
+      ),
 
     markFailed: (actionId, failure) =>
       updateActions(actions =>
@@ -113,10 +133,9 @@ export function createPendingQueue(
           return state;
         }
         const { taskId, propertyName } = refused;
+        const dependents = getDependentActions(state.actions, refused);
         return dropActions(state, { taskId, propertyName, reason }, action =>
-          isProgress(refused)
-            ? isProgress(action)
-            : action.action === refused.action,
+          dependents.includes(action),
         );
       }),
 

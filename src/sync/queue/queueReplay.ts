@@ -2,11 +2,7 @@ import { type Backoff, createBackoff } from '../backoff';
 import type { TaskCache } from '../tasks/taskCache';
 import { selectNextAction } from './actionOrder';
 import type { ActionSender } from './actionSender';
-import {
-  groupActionsByTask,
-  isUpload,
-  type PendingAction,
-} from './pendingAction';
+import { isUpload, type PendingAction } from './pendingAction';
 import type { PendingQueue } from './pendingQueue';
 
 const MAX_CONCURRENT_UPLOADS = 2;
@@ -17,7 +13,7 @@ export interface QueueReplay {
   start(): void;
   stop(): void;
   /** Skips the backoff of every task. */
-  retryNow(): void;
+  retryActions(): void;
   /** Resolves when the task's queued Accept was answered or failed once. */
   flushAccept(taskId: string): Promise<void>;
   /** Resolves when no request is running. Failed actions may still await a retry. */
@@ -63,12 +59,19 @@ export function createQueueReplay({
     const actions = queue
       .getState()
       .actions.filter(action => action.taskId === taskId);
-    return selectNextAction(cache.findTask(taskId), actions);
+    const unsent = actions.filter(action => !sender.isConfirmed(action));
+    const next = selectNextAction(cache.findTask(taskId), unsent);
+    // Without the list, blocked photos cannot be told from those that Complete must wait for.
+    const isHeld = next?.action === 'complete' && !cache.getState().isLoaded;
+    // A confirmed action is due last, which retries its removal from the queue.
+    return next && !isHeld
+      ? next
+      : actions.find(action => sender.isConfirmed(action));
   }
 
   async function runAction(action: PendingAction): Promise<void> {
     const { taskId } = action;
-    const isAnswered = await sender.sendAction(action).then(
+    const hasResponse = await sender.sendAction(action).then(
       () => true,
       (error: unknown) => {
         onError(error);
@@ -79,14 +82,14 @@ export function createQueueReplay({
     if (!isStarted) {
       return;
     }
-    // An action that is still due after its answer backs off too, so no answer can cause a loop.
-    if (!isAnswered || selectAction(taskId) === action) {
+    // An action that is still due after its response backs off too, so no response can cause a loop.
+    if (!hasResponse || selectAction(taskId) === action) {
       scheduleRetry(taskId);
     } else {
       clearBackoff(taskId);
     }
     sendDueActions();
-    if (isAnswered && runsByTask.size === 0) {
+    if (hasResponse && runsByTask.size === 0) {
       onDrained();
     }
   }
@@ -99,19 +102,21 @@ export function createQueueReplay({
   }
 
   function sendDueActions(): void {
-    // Without the list, blocked photos cannot be told from those that Complete must wait for.
-    if (!isStarted || !cache.getState().isLoaded) {
+    if (!isStarted) {
       return;
     }
-    for (const [taskId, actions] of groupActionsByTask(
-      queue.getState().actions,
-    )) {
+    const taskIds = new Set(
+      queue.getState().actions.map(({ taskId }) => taskId),
+    );
+    for (const taskId of taskIds) {
       if (runsByTask.has(taskId) || backoffsByTask.get(taskId)?.isWaiting()) {
         continue;
       }
-      const action = selectNextAction(cache.findTask(taskId), actions);
+      const action = selectAction(taskId);
       if (action && (!isUpload(action) || hasUploadCapacity())) {
-        runsByTask.set(taskId, { action, completion: runAction(action) });
+        // Deferred, because a run changes the cache, which calls this function again.
+        const completion = Promise.resolve(action).then(runAction);
+        runsByTask.set(taskId, { action, completion });
       }
     }
   }
@@ -146,7 +151,7 @@ export function createQueueReplay({
       [...backoffsByTask.keys()].forEach(clearBackoff);
     },
 
-    retryNow() {
+    retryActions() {
       [...backoffsByTask.keys()].forEach(clearBackoff);
       sendDueActions();
     },

@@ -12,6 +12,9 @@ import type {
   RecordFormat,
   StoredRecord,
 } from '../storage/recordStorage';
+import type { TaskCache } from '../tasks/taskCache';
+
+const ABANDONED_DRAFT_AGE_MS = 30 * 24 * 60 * 60_000;
 
 const zReportDraft = z.object({
   /** Becomes the report's id, so that a repeated submission is one report. */
@@ -19,6 +22,8 @@ const zReportDraft = z.object({
   category: zReportCategory.nullable(),
   description: z.string(),
   urgent: z.boolean(),
+  /** The server time of the last edit. */
+  editedAt: z.number(),
   photos: z.array(
     z.object({
       id: z.string(),
@@ -50,8 +55,8 @@ export interface ReportDrafts extends ReadonlyStore<DraftsByTask> {
   addPhotos(taskId: string, source: PhotoSource): Promise<CaptureResult>;
   removePhoto(taskId: string, photoId: string): Promise<void>;
   discardDraft(taskId: string): Promise<void>;
-  /** Removes the drafts that were queued just before the app died. */
-  discardSubmittedDrafts(): Promise<void>;
+  /** Removes submitted drafts, and those unedited for 30 days whose task is not in the list. */
+  discardObsoleteDrafts(): Promise<void>;
   /** Queues the report with the draft's photos. The task need not be in the list. */
   submitReport(
     taskId: string,
@@ -64,28 +69,58 @@ interface ReportDraftsOptions {
   record: StoredRecord<DraftsByTask>;
   queue: PendingQueue;
   capture: PhotoCapture;
+  cache: TaskCache;
   clock: ServerClock;
+  onSaveError: (error: unknown) => void;
 }
 
 export function createReportDrafts({
   record,
   queue,
   capture,
+  cache,
   clock,
+  onSaveError,
 }: ReportDraftsOptions): ReportDrafts {
+  // A submitted draft remains when the app dies, or a write fails, before its removal.
+  function isSubmitted(taskId: string, draft: ReportDraft): boolean {
+    const reports = cache.findTask(taskId)?.reports ?? [];
+    return [...queue.getState().actions, ...reports].some(
+      ({ id }) => id === draft.id,
+    );
+  }
+
+  function isAbandoned(taskId: string, draft: ReportDraft): boolean {
+    return (
+      cache.getState().isLoaded &&
+      !cache.findTask(taskId) &&
+      clock.getTime() - draft.editedAt > ABANDONED_DRAFT_AGE_MS
+    );
+  }
+
   function updateDraft(
     taskId: string,
     getChanges: (draft: ReportDraft) => Partial<ReportDraft>,
   ): Promise<void> {
     return record.update(drafts => {
-      const draft = drafts[taskId] ?? {
-        id: createUuid(),
-        category: null,
-        description: '',
-        urgent: false,
-        photos: [],
+      const editedAt = clock.getTime();
+      const current = drafts[taskId];
+      // The server would take a second report with the same id for a repeat.
+      const draft =
+        current && !isSubmitted(taskId, current)
+          ? current
+          : {
+              editedAt,
+              id: createUuid(),
+              category: null,
+              description: '',
+              urgent: false,
+              photos: [],
+            };
+      return {
+        ...drafts,
+        [taskId]: { ...draft, ...getChanges(draft), editedAt },
       };
-      return { ...drafts, [taskId]: { ...draft, ...getChanges(draft) } };
     });
   }
 
@@ -103,10 +138,9 @@ export function createReportDrafts({
     subscribe: record.subscribe,
     discardDraft,
 
-    async discardSubmittedDrafts() {
-      const queuedIds = new Set(queue.getState().actions.map(({ id }) => id));
+    async discardObsoleteDrafts() {
       for (const [taskId, draft] of Object.entries(record.getState())) {
-        if (queuedIds.has(draft.id)) {
+        if (isSubmitted(taskId, draft) || isAbandoned(taskId, draft)) {
           await discardDraft(taskId);
         }
       }
@@ -164,7 +198,7 @@ export function createReportDrafts({
           ? actions
           : [...actions, report, ...uploads],
       );
-      await discardDraft(taskId);
+      await discardDraft(taskId).catch(onSaveError);
     },
   };
 }

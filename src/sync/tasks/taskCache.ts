@@ -9,12 +9,16 @@ import type { ReadonlyStore, StoredRecord } from '../storage/recordStorage';
 import { createStoredTaskList, type StoredTaskList } from './storedTaskList';
 import {
   getTaskChanges,
+  isRemoval,
   type RemovalReason,
   type TaskChange,
+  type TaskRemoval,
 } from './taskChanges';
 import { fetchTaskList, type TaskList } from './taskList';
 
 const LIST_QUERY_KEY = ['taskList'];
+// An unchanged list is rewritten only to keep the stored `syncedAt` this precise.
+const SYNCED_AT_PRECISION_MS = 60_000;
 
 /** Must give the same result when the task already contains the change. */
 export type TaskUpdate = (task: Task) => Task;
@@ -35,11 +39,10 @@ export interface TaskCache extends ReadonlyStore<TaskCacheState> {
   getRemovalReason(taskId: string): RemovalReason;
   /** Resolves after a fetch that started after this call. */
   refreshList(): Promise<void>;
-  /**
-   * Applies the answer to an action, until a later fetch includes it. Rejects
-   * when the result is not stored, so that the action stays in the queue.
-   */
-  applyConfirmation(taskId: string, update: TaskUpdate): Promise<void>;
+  /** Applies the response to an action in memory, until a later fetch includes it. */
+  applyConfirmation(taskId: string, update: TaskUpdate): void;
+  /** Stores the list with its confirmations. Rejects when the write fails. */
+  saveList(): Promise<void>;
   /** Ignores the fetches and confirmations that are still running. */
   stop(): void;
 }
@@ -52,8 +55,10 @@ interface TaskCacheOptions {
   clock: ServerClock;
   crashReports: CrashReportService;
   onSaveError: (error: unknown) => void;
-  /** Not called for the first list. Must not reject. */
-  onChanges: (changes: TaskChange[]) => Promise<void>;
+  /** Not called for the first list. */
+  onChanges: (changes: TaskChange[]) => void;
+  /** Called again after the next fetch when it rejects. */
+  saveRemoval: (removal: TaskRemoval) => Promise<void>;
 }
 
 export function createTaskCache({
@@ -63,6 +68,7 @@ export function createTaskCache({
   clock,
   crashReports,
   onChanges,
+  saveRemoval,
   onSaveError,
 }: TaskCacheOptions): TaskCache {
   const stored = record.getState();
@@ -70,6 +76,7 @@ export function createTaskCache({
   let omittedTaskIds = stored.omittedTaskIds;
   // Confirmations that arrived after the fetch of `list` started. That fetch may predate them.
   let confirmations: { taskId: string; update: TaskUpdate }[] = [];
+  let unsavedRemovals: TaskRemoval[] = [];
   let isStopped = false;
 
   function getConfirmedTasks(): Map<string, Task> {
@@ -107,6 +114,23 @@ export function createTaskCache({
     }),
   );
 
+  // Removals come first: once the list is stored, no later fetch finds them again.
+  async function saveFetchResult({ cursor }: TaskList): Promise<void> {
+    for (const removal of [...unsavedRemovals]) {
+      await saveRemoval(removal);
+      unsavedRemovals.shift();
+    }
+    const saved = record.getState();
+    const ageMs = Math.abs(clock.getTime() - (saved.syncedAt ?? 0));
+    if (
+      cursor === null ||
+      cursor !== saved.list?.cursor ||
+      ageMs > SYNCED_AT_PRECISION_MS
+    ) {
+      await saveList();
+    }
+  }
+
   async function fetchList(): Promise<void> {
     const previous = list;
     const includedCount = confirmations.length;
@@ -141,15 +165,13 @@ export function createTaskCache({
       syncedAt: clock.getTime(),
     });
     if (changes.length > 0) {
-      await onChanges(changes);
+      onChanges(changes);
     }
-    if (
-      list.cursor === null ||
-      list.cursor !== record.getState().list?.cursor
-    ) {
-      // The fetched list is usable even when it cannot be stored.
-      await saveList().catch(onSaveError);
-    }
+    unsavedRemovals = [...unsavedRemovals, ...changes.filter(isRemoval)].filter(
+      ({ task }) => !tasksById.has(task.id),
+    );
+    // The fetched list is usable even when it cannot be stored.
+    await saveFetchResult(list).catch(onSaveError);
   }
 
   return {
@@ -161,10 +183,11 @@ export function createTaskCache({
       isStopped ? undefined : fetchList(),
     ),
 
-    async applyConfirmation(taskId, update) {
+    saveList,
+
+    applyConfirmation(taskId, update) {
       confirmations.push({ taskId, update });
       store.setState({ tasksById: getConfirmedTasks() });
-      await saveList();
     },
 
     stop() {

@@ -9,6 +9,12 @@ export interface TaskChange {
   task: Task;
 }
 
+export type TaskRemoval = TaskChange & { type: RemovalReason };
+
+export function isRemoval(change: TaskChange): change is TaskRemoval {
+  return change.type === 'cancelled' || change.type === 'reassigned';
+}
+
 function isSameTime(first: string, second: string): boolean {
   return Date.parse(first) === Date.parse(second);
 }

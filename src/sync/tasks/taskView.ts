@@ -152,7 +152,9 @@ export function createTaskView(
     uploads.map(upload => ({
       ...createUnsentPhoto(upload),
       kind: upload.kind,
-      isDeletable: true,
+      isDeletable:
+        isActiveStatus(projected.status) ||
+        getBlockReason(upload, task, actions) !== null,
     })),
   );
 

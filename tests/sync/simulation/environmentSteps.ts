@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Fault } from '../support/faultProxy';
 import { waitUntil } from '../support/SimulatedPhone';
+import { observeSession } from './observers';
 import { createRandom } from './random';
 import type { Scenario } from './scenario';
 
@@ -8,23 +9,11 @@ const FAULTS: Fault[] = [
   'drop_request',
   'drop_response',
   'drop_response',
+  'delay_response',
+  'delay_response',
   'captive_portal',
   'bad_gateway',
 ];
-
-/** Logs each notice once, when the app can show it. Call it after every launch and sign-in. */
-export function watchNotices({ phone, log }: Scenario) {
-  const { queue } = phone.session;
-  function logNotices() {
-    for (const { id, taskId } of queue.getState().notices) {
-      if (!log.some(entry => entry.type === 'notice' && entry.id === id)) {
-        log.push({ type: 'notice', id, taskId });
-      }
-    }
-  }
-  logNotices();
-  queue.subscribe(logNotices);
-}
 
 export async function assignTask({ backend, worker, taskIds }: Scenario) {
   const checklist = [true, false].map(required => ({
@@ -52,6 +41,7 @@ async function editTask({
     'cancel',
     'reassign',
     'reassign',
+    'reset',
     'reschedule',
     'add_item',
   ]);
@@ -71,6 +61,8 @@ async function editTask({
   const statement = {
     cancel: 'DELETE FROM tasks',
     reassign: `UPDATE tasks SET worker_id = '${task.workerId === worker.id ? colleague.id : worker.id}'`,
+    // The effect of a reassignment away and back.
+    reset: "UPDATE tasks SET status = 'assigned'",
     reschedule:
       "UPDATE tasks SET window_start = window_start + '1 day', window_end = window_end + '1 day'",
   }[edit];
@@ -96,13 +88,23 @@ function changeNetwork({ phone, random }: Scenario) {
 async function restartApp(scenario: Scenario) {
   await setTimeout(scenario.random.nextInteger(20));
   await scenario.phone.restart();
-  watchNotices(scenario);
+  observeSession(scenario);
 }
 
-async function fillDisk({ phone }: Scenario) {
+async function fillDisk(scenario: Scenario) {
+  const { phone, random } = scenario;
   phone.device.setState({ isDiskFull: true });
   await phone.session.synchronize();
+  if (random.nextBoolean()) {
+    await restartApp(scenario);
+  }
   phone.device.setState({ isDiskFull: false });
+}
+
+/** The app prunes photo files on its way to the background. */
+function switchApps({ phone }: Scenario) {
+  phone.device.setState({ appStatus: 'background' });
+  phone.device.setState({ appStatus: 'active' });
 }
 
 async function renewSignIn(scenario: Scenario) {
@@ -119,7 +121,7 @@ async function renewSignIn(scenario: Scenario) {
   await waitUntil(() => phone.status === 'signed_out');
   await phone.runtime.requestCode(worker.email);
   await phone.runtime.verifyCode(backend.inbox.findSignInCode(worker.email));
-  watchNotices(scenario);
+  observeSession(scenario);
 }
 
 function startSync({ phone }: Scenario) {
@@ -138,6 +140,7 @@ const STEPS = [
   ...Array(3).fill(finishSync),
   assignTask,
   fillDisk,
+  switchApps,
   renewSignIn,
 ];
 

@@ -36,6 +36,7 @@ async function isEntrySettled(
       return wasRefused || audit.some(row => row.event === entry.status);
     case 'photo': {
       const isRetained =
+        editedTaskIds.has(entry.taskId) &&
         phone.actions.some(({ id }) => id === entry.id) &&
         phone.disk.files.has(getPhotoFileName(worker.id, entry.id));
       return (
@@ -59,7 +60,7 @@ async function isEntrySettled(
         wasRefused ||
         wasReset ||
         isSupersededBy('tick') ||
-        (item?.checkedAt !== null) === entry.checked
+        Boolean(item?.checkedAt) === entry.checked
       );
     }
   }
@@ -77,6 +78,11 @@ async function findTaskViolations(scenario: Scenario, taskId: string) {
       violations.push(
         `unsettled entry=${JSON.stringify(entry)} audit=${audit.map(row => row.event)}`,
       );
+    }
+  }
+  for (const { event, recordId } of audit) {
+    if (recordId !== null && !entries.some(({ id }) => id === recordId)) {
+      violations.push(`the worker did not create ${event} id=${recordId}`);
     }
   }
   const intendedStatuses = entries
@@ -131,7 +137,10 @@ async function findSyncViolations({ phone }: Scenario) {
 
 /** Call it once the network is healthy and the phone has synchronized. */
 export async function findViolations(scenario: Scenario) {
-  const violations = await findSyncViolations(scenario);
+  const violations = [
+    ...scenario.regressions,
+    ...(await findSyncViolations(scenario)),
+  ];
   for (const taskId of scenario.taskIds) {
     violations.push(...(await findTaskViolations(scenario, taskId)));
   }

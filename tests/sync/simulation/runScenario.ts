@@ -1,11 +1,8 @@
 import type { Backend } from '../../../dev/backend/backend';
 import { SimulatedPhone } from '../support/SimulatedPhone';
-import {
-  assignTask,
-  runEnvironmentStep,
-  watchNotices,
-} from './environmentSteps';
+import { assignTask, runEnvironmentStep } from './environmentSteps';
 import { findViolations } from './invariants';
+import { observeSession } from './observers';
 import { createRandom } from './random';
 import type { Scenario } from './scenario';
 import { runWorkerStep } from './workerSteps';
@@ -29,12 +26,14 @@ export async function runScenario(backend: Backend, seed: number) {
       taskIds: [],
       editedTaskIds: new Set(),
       log: [],
+      lastViews: new Map(),
+      regressions: [],
     };
     for (let index = 0; index < INITIAL_TASK_COUNT; index += 1) {
       await assignTask(scenario);
     }
     await phone.signIn(scenario.worker.email);
-    watchNotices(scenario);
+    observeSession(scenario);
 
     for (let index = 0; index < STEP_COUNT; index += 1) {
       await (scenario.random.nextBoolean(0.6)

@@ -1,5 +1,6 @@
 import type { Backend } from '../../../dev/backend/backend';
 import type { WorkerRow } from '../../../dev/backend/rows';
+import type { TaskView } from '../../../src/sync/tasks/taskView';
 import type { SimulatedPhone } from '../support/SimulatedPhone';
 import type { Random } from './random';
 
@@ -10,7 +11,8 @@ export type Intent = { taskId: string } & (
   | { type: 'tick'; id: string; checked: boolean }
 );
 
-export type LogEntry = Intent | { type: 'notice'; taskId: string; id: string };
+export type LogEntry =
+  Intent | { type: 'notice'; taskId: string; id: string; reason: string };
 
 export interface Scenario {
   backend: Backend;
@@ -19,8 +21,11 @@ export interface Scenario {
   worker: WorkerRow;
   colleague: WorkerRow;
   taskIds: string[];
-  /** Tasks that the back office cancelled, reassigned or rescheduled. */
+  /** Tasks that the back office cancelled, reassigned, reset or rescheduled. */
   editedTaskIds: Set<string>;
   /** The worker's intents and the notices shown, in order. */
   log: LogEntry[];
+  /** What the phone last showed of each task. */
+  lastViews: Map<string, TaskView>;
+  regressions: string[];
 }

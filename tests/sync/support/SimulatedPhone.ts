@@ -151,7 +151,7 @@ export class SimulatedPhone {
   }
 
   /** Takes an assigned task to completed, and resolves the ids of its two photos. */
-  async completeJob(taskId: string) {
+  async completeTask(taskId: string) {
     await this.transitionTask(taskId, 'accept');
     await this.transitionTask(taskId, 'start');
     const photoIds = [

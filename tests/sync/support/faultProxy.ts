@@ -2,12 +2,17 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
+
+const RESPONSE_DELAY_MS = 50;
 
 export type Fault =
   | 'drop_request'
   | 'drop_response'
-  /** The server commits, and the phone waits for an answer that never comes. */
+  /** The server commits, and the phone gets no response until releaseResponses. */
   | 'hold_response'
+  /** Later responses overtake this one. */
+  | 'delay_response'
   | 'captive_portal'
   | 'bad_gateway';
 
@@ -20,8 +25,8 @@ export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
 export async function startFaultProxy(serverUrl: string) {
   let selectFault: FaultSelector = () => null;
   let launchIndex = 0;
-  const receivedRequests: string[] = [];
-  const answeredRequests: string[] = [];
+  const heldResponses: (() => void)[] = [];
+  const servedRequests: string[] = [];
 
   async function forwardRequest(
     request: http.IncomingMessage,
@@ -33,7 +38,6 @@ export async function startFaultProxy(serverUrl: string) {
       return response.destroy();
     }
     const name = `${request.method} ${path.split('?')[0]}`;
-    receivedRequests.push(name);
     const fault = selectFault(name);
     if (fault === 'drop_request') {
       return response.destroy();
@@ -52,14 +56,23 @@ export async function startFaultProxy(serverUrl: string) {
       headers,
       agent: false,
     });
-    const [answer] = await once(upstream.end(body), 'response');
-    const answerBody = await buffer(answer);
-    answeredRequests.push(name);
+    const [upstreamResponse] = await once(upstream.end(body), 'response');
+    const upstreamBody = await buffer(upstreamResponse);
+    servedRequests.push(name);
     if (fault === 'drop_response') {
       return response.destroy();
     }
-    if (fault !== 'hold_response') {
-      response.writeHead(answer.statusCode, answer.headers).end(answerBody);
+    if (fault === 'delay_response') {
+      await setTimeout(RESPONSE_DELAY_MS);
+    }
+    const sendResponse = () =>
+      response
+        .writeHead(upstreamResponse.statusCode, upstreamResponse.headers)
+        .end(upstreamBody);
+    if (fault === 'hold_response') {
+      heldResponses.push(sendResponse);
+    } else {
+      sendResponse();
     }
   }
 
@@ -74,9 +87,8 @@ export async function startFaultProxy(serverUrl: string) {
   const { port } = server.address() as AddressInfo;
 
   return {
-    receivedRequests,
-    /** The requests that the server answered, whether or not the phone got the answer. */
-    answeredRequests,
+    /** The requests that the server answered, whether or not the phone got the response. */
+    servedRequests,
     getApiUrl: () => `http://127.0.0.1:${port}/${launchIndex}`,
 
     setFaults(selector: FaultSelector) {
@@ -92,6 +104,12 @@ export async function startFaultProxy(serverUrl: string) {
         selectFault = () => null;
         return fault;
       };
+    },
+
+    hasHeldResponse: () => heldResponses.length > 0,
+
+    releaseResponses() {
+      heldResponses.splice(0).forEach(sendResponse => sendResponse());
     },
 
     /** Cuts off the current launch. Requests that already reached the server finish there. */

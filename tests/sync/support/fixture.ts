@@ -3,7 +3,7 @@ import type { NewTask } from '../../../dev/backend/tasks';
 import { installAuditLog, readAuditLog } from './auditLog';
 import { SimulatedPhone } from './SimulatedPhone';
 
-export const WHOLE_JOB_EVENTS = [
+export const COMPLETED_TASK_EVENTS = [
   'accepted',
   'in_progress',
   'photo',

@@ -13,15 +13,19 @@ const JPEG = execFileSync(PYTHON_PATH, [
 export interface PhoneDisk {
   items: Map<string, string>;
   files: Map<string, Buffer>;
+  /** Writes to the keys that match it fail. */
+  failingKeyPattern?: RegExp;
 }
 
 type DiskServices = Pick<Services, 'storage' | 'photoFiles' | 'uploads'>;
 
 /** Each operation takes a turn of the event loop, and none completes once `isKilled` is true. */
 export function createDiskServices(
-  { items, files }: PhoneDisk,
+  disk: PhoneDisk,
   isKilled: () => boolean,
 ): DiskServices {
+  const { items, files } = disk;
+
   async function runOperation<Result>(
     operation: () => Result,
   ): Promise<Result> {
@@ -32,7 +36,13 @@ export function createDiskServices(
   return {
     storage: {
       getItem: key => runOperation(() => items.get(key) ?? null),
-      setItem: (key, value) => runOperation(() => void items.set(key, value)),
+      setItem: (key, value) =>
+        runOperation(() => {
+          if (disk.failingKeyPattern?.test(key)) {
+            throw new Error(`cannot write key=${key}: the disk is full`);
+          }
+          items.set(key, value);
+        }),
       removeItem: key => runOperation(() => void items.delete(key)),
       getAllKeys: () => runOperation(() => [...items.keys()]),
     },
@@ -59,12 +69,13 @@ export function createDiskServices(
     },
 
     uploads: {
-      async uploadFile({ url, headers, fields, fileName, signal }) {
+      async uploadFile({ url, headers, fields, fileName, onProgress, signal }) {
         const form = new FormData();
         Object.entries(fields).forEach(([name, value]) =>
           form.append(name, value),
         );
         form.append('file', new Blob([files.get(fileName) ?? '']), fileName);
+        onProgress(1);
         const response = await fetch(url, {
           method: 'POST',
           headers,

@@ -55,6 +55,8 @@ export interface DeviceState {
   isAppRunning: boolean;
   appStatus: AppStatus;
   network: NetworkMode;
+  /** An upload reports partial progress, and continues when this turns false. */
+  isUploadStalled: boolean;
 
   languageTags: string[];
   uses24HourClock: boolean;
@@ -75,6 +77,8 @@ export interface DeviceState {
   mapCenter: Coordinates;
   hasMapsKey: boolean;
   hasMapsApp: boolean;
+  /** The map throws while it renders. */
+  isMapFailing: boolean;
 
   camera:
     | 'working'
@@ -86,6 +90,8 @@ export interface DeviceState {
   cameraScene: 'alternating' | 'messy' | 'tidy';
   cameraShotCount: number;
   isDiskFull: boolean;
+  /** A "stalled" read continues when the value changes. */
+  storageRead: 'working' | 'stalled' | 'failing';
 
   wifiAnswer: PromptAnswer;
   isWifiInRange: boolean;
@@ -118,6 +124,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   isAppRunning: true,
   appStatus: 'active',
   network: 'online',
+  isUploadStalled: false,
 
   languageTags: ['en-GB'],
   uses24HourClock: true,
@@ -136,11 +143,13 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   mapCenter: { lat: 38.7117, lng: -9.1268 },
   hasMapsKey: true,
   hasMapsApp: true,
+  isMapFailing: false,
 
   camera: 'working',
   cameraScene: 'alternating',
   cameraShotCount: 0,
   isDiskFull: false,
+  storageRead: 'working',
 
   wifiAnswer: 'allow',
   isWifiInRange: true,

@@ -25,6 +25,6 @@ export function createBrowserServices(device: Device): Services {
       device,
       createAsyncStorage(APP_DATABASE_NAME),
     ),
-    uploads: createUploadStandIn(),
+    uploads: createUploadStandIn(device),
   };
 }

@@ -28,6 +28,9 @@ export function createMapStandIn(device: Device): MapService {
     const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 
     useEffect(() => device.setState({ mapCenter: { lat, lng } }), [lat, lng]);
+    if (device.getState().isMapFailing) {
+      throw new Error('Cannot render the map: isMapFailing=true');
+    }
 
     return (
       <svg

@@ -1,12 +1,19 @@
 import type { UploadService } from '../../../src/services/UploadService';
+import { waitForState, type Device } from '../device';
 import { readPhotoFile } from './photoFiles';
 
-export function createUploadStandIn(): UploadService {
+const STALLED_FRACTION = 0.64;
+
+export function createUploadStandIn(device: Device): UploadService {
   return {
     async uploadFile({ url, headers, fields, fileName, onProgress, signal }) {
       const file = await readPhotoFile(fileName);
       if (!file) {
         throw new Error(`fileName="${fileName}" does not exist`);
+      }
+      if (device.getState().isUploadStalled) {
+        onProgress(STALLED_FRACTION);
+        await waitForState(device, state => !state.isUploadStalled);
       }
       signal.throwIfAborted();
 

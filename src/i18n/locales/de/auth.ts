@@ -2,12 +2,12 @@ export const auth = {
   email: {
     title: 'Willkommen bei Nitida',
     instructions:
-      'Gib deine berufliche E-Mail ein. Wir senden dir einen 6-stelligen Code.',
+      'Gib deine Arbeits-E-Mail ein. Wir senden dir einen 6-stelligen Code.',
     label: 'E-Mail',
     send: 'Code senden',
     haveCode: 'Ich habe schon einen Code',
     sessionExpired:
-      'Bitte melde dich erneut an. Nicht gesendete Arbeit bleibt auf diesem Handy.',
+      'Bitte melde dich erneut an. Was noch nicht gesendet ist, bleibt auf diesem Handy.',
   },
   code: {
     title: 'Prüfe dein Postfach',
@@ -25,7 +25,7 @@ export const auth = {
     invalidCode:
       'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
     tooManyAttempts: 'Zu viele falsche Codes. Fordere einen neuen an.',
-    rateLimited: 'Zu viele Anfragen. Warte etwas und versuche es dann erneut.',
+    rateLimited: 'Zu viele Versuche. Warte kurz und versuche es dann erneut.',
     mailNotSent:
       'Die E-Mail konnte nicht gesendet werden. Versuche es in einer Minute erneut.',
     unreachable:

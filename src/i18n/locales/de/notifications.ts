@@ -31,12 +31,12 @@ export const notifications = {
     notifications: 'Mitteilungen',
     on: 'An',
     turnOn: 'Einschalten',
-    offHint: 'Aus. Neue Aufgaben werden dir nicht gemeldet.',
-    battery: 'Akku sparen',
+    offHint: 'Aus. Du erfährst nicht, wenn neue Aufgaben kommen.',
+    battery: 'Akkusparmodus',
     turnOff: 'Ausschalten',
     batteryHint:
-      'Das kann Mitteilungen stoppen. Wähle Nitida in der Liste und erlaube die Nutzung im Hintergrund.',
+      'Er kann Mitteilungen blockieren. Wähle Nitida in der Liste und erlaube die Nutzung im Hintergrund.',
     openFailed:
-      'Die Einstellungen des Handys ließen sich nicht öffnen. Öffne sie über den Startbildschirm.',
+      'Die Handy-Einstellungen ließen sich nicht öffnen. Öffne sie über den Startbildschirm.',
   },
 };

@@ -44,21 +44,21 @@ export const photos = {
   referenceLabel: 'Beispielfoto: {{item}}',
   captureFailure: {
     permission_denied: {
-      camera:
-        'Erlaube die Kamera in den Einstellungen deines Handys, um Fotos zu machen.',
+      camera: 'Erlaube in den Handy-Einstellungen den Zugriff auf die Kamera.',
       gallery:
-        'Erlaube den Zugriff auf Fotos in den Einstellungen deines Handys, um die Galerie zu nutzen.',
+        'Erlaube in den Handy-Einstellungen den Zugriff auf deine Fotos.',
     },
     failed: {
-      camera: 'Die Kamera hat kein Foto geliefert. Versuch es noch einmal.',
-      gallery: 'Die Galerie hat kein Foto geliefert. Versuch es noch einmal.',
+      camera: 'Das Foto hat nicht geklappt. Versuche es erneut.',
+      gallery:
+        'Das Foto ließ sich nicht aus der Galerie holen. Versuche es erneut.',
     },
     camera_unavailable:
       'Die Kamera ist nicht verfügbar. Wähle ein Foto aus der Galerie.',
     storage_full:
-      'Dein Handy ist voll, ein Foto wurde nicht gespeichert. Schaff Platz und versuch es noch einmal.',
+      'Dein Handy ist voll, ein Foto wurde nicht gespeichert. Gib Speicher frei und versuche es erneut.',
     unreadable_image:
-      'Ein Bild war nicht lesbar und wurde nicht hinzugefügt. Versuch ein anderes.',
+      'Ein Foto war nicht lesbar und wurde nicht hinzugefügt. Nimm ein anderes.',
     limit_reached: 'Fotos über dem Limit wurden nicht hinzugefügt.',
   },
 };

@@ -1,10 +1,10 @@
 export const site = {
-  openAccess: 'Zugang öffnen',
+  openAccess: 'Zugang zeigen',
   directions: 'Route',
   map: 'Karte rund um {{property}}',
   noMapsApp: 'Keine Karten-App gefunden. Installiere eine für die Route.',
   settingsFailed:
-    'Einstellungen ließen sich nicht öffnen. Öffne sie vom Startbildschirm aus.',
+    'Die Handy-Einstellungen ließen sich nicht öffnen. Öffne sie über den Startbildschirm.',
   access: {
     title: 'Zugang',
     code: 'Zugangscode',
@@ -26,7 +26,7 @@ export const site = {
     refusals: {
       too_far: {
         title: '{{distance}} entfernt',
-        message: 'Komm bis auf {{radius}}\u00A0m an die Unterkunft heran',
+        message: 'Geh bis auf {{radius}}\u00A0m an die Unterkunft heran',
       },
       denied: {
         title: 'Standort für die Zugangsdaten nötig',
@@ -52,7 +52,7 @@ export const site = {
       },
       timeout: {
         title: 'Standort nicht gefunden',
-        message: 'Geh unter freien Himmel und prüfe erneut.',
+        message: 'Geh ins Freie und prüfe erneut.',
       },
       not_accepted: {
         title: 'Nimm zuerst die Aufgabe an',
@@ -78,7 +78,7 @@ export const site = {
           'Der Zugangscode ist nicht mehr verfügbar. Wenn du noch einmal hinein musst, frag die Einsatzleitung.',
       },
       removed: {
-        title: 'Diese Aufgabe ist nicht mehr in deiner Liste',
+        title: 'Diese Aufgabe ist nicht mehr auf deiner Liste',
         message: 'Wenn du trotzdem hinein musst, frag die Einsatzleitung.',
       },
     },
@@ -94,7 +94,7 @@ export const site = {
     joined: 'Verbunden',
     joinFailed: 'WLAN-Verbindung fehlgeschlagen',
     joinByHand:
-      'Versuche es drinnen noch einmal oder wähle dieses WLAN in den Handy-Einstellungen.',
+      'Versuche es drinnen erneut oder wähle dieses WLAN in den Handy-Einstellungen.',
   },
   calendar: {
     title: 'Kalender',

@@ -37,7 +37,7 @@ export const sync = {
     report_other: '{{count}} Problemfotos',
   },
   completionBlocked:
-    'Wartet, bis du das nicht gesendete Foto erneut sendest oder ersetzt.',
+    'Wird gesendet, sobald du das fehlende Foto erneut sendest oder ersetzt.',
   photosFailed_one: 'Ein Foto wurde nicht gesendet',
   photosFailed_other: '{{count}} Fotos wurden nicht gesendet',
   reportFailed: 'Eine Meldung wurde nicht gesendet',
@@ -53,23 +53,23 @@ export const sync = {
       'Die Aufgabe ist nicht mehr auf deiner Liste. Die Fotos bleiben hier und werden gesendet, falls du sie zurückbekommst.',
     task_not_accepted: 'Nimm die Aufgabe erneut an, um die Fotos zu senden.',
     task_completed:
-      'Die Aufgabe ist schon erledigt und nimmt keine Fotos mehr an.',
+      'Die Aufgabe ist schon erledigt. Fotos lassen sich nicht mehr hinzufügen.',
     report_failed: 'Zuerst muss die Meldung gesendet werden.',
     file_missing:
-      'Das Bild ist nicht mehr auf dem Handy. Lösche es und mach ein neues.',
+      'Das Foto ist nicht mehr auf dem Handy. Lösche es und mach ein neues.',
     photo_limit_reached:
-      'Das Foto-Limit ist erreicht. Lösche ein anderes Foto und versuch es erneut.',
-    photo_empty: 'Das Bild ist leer. Lösche es und mach ein neues.',
+      'Mehr Fotos gehen nicht. Lösche ein anderes Foto und versuche es erneut.',
+    photo_empty: 'Das Foto ist leer. Lösche es und mach ein neues.',
     photo_invalid:
-      'Das Bild ist beschädigt. Versuch es erneut oder lösche es und mach ein neues.',
-    photo_too_large: 'Das Bild ist zu groß. Lösche es und mach ein neues.',
+      'Das Foto ist beschädigt. Versuche es erneut oder lösche es und mach ein neues.',
+    photo_too_large: 'Das Foto ist zu groß. Lösche es und mach ein neues.',
     request_too_large: 'Es ist zu groß zum Senden.',
     task_not_found:
       'Die Aufgabe ist nicht zu finden. Sag der Einsatzleitung direkt Bescheid.',
     wrong_task_status:
-      'Die Aufgabe wurde inzwischen geändert. Prüfe sie und versuch es erneut.',
+      'Die Aufgabe wurde inzwischen geändert. Prüfe sie und versuche es erneut.',
     other:
-      'Es wurde nicht angenommen. Versuch es erneut und sag der Einsatzleitung Bescheid, wenn es wieder passiert.',
+      'Das Senden hat nicht geklappt. Versuche es erneut und sag der Einsatzleitung Bescheid, wenn es wieder passiert.',
   },
   notice: {
     invalid_transition:
@@ -78,9 +78,9 @@ export const sync = {
       'Der Status der Aufgabe hat sich geändert, deine letzte Änderung wurde zurückgesetzt',
     start_too_early:
       'Nicht gestartet: Es ist zu früh für diese Aufgabe. Prüfe die Uhrzeit.',
-    photos_missing: 'Nicht abgeschlossen: Ein Vorher- oder Nachher-Foto fehlt',
+    photos_missing: 'Nicht erledigt: Ein Vorher- oder Nachher-Foto fehlt',
     checklist_incomplete:
-      'Nicht abgeschlossen: Ein Pflichtpunkt der Checkliste ist offen',
-    other: 'Deine letzte Änderung wurde nicht angenommen. Prüfe die Aufgabe.',
+      'Nicht erledigt: Ein Pflichtpunkt der Checkliste ist offen',
+    other: 'Deine letzte Änderung wurde nicht übernommen. Prüfe die Aufgabe.',
   },
 };

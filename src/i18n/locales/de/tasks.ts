@@ -16,7 +16,7 @@ export const tasks = {
     acceptNamed: 'Annehmen: {{name}}',
   },
   removal: {
-    cancelled: 'Aufgabe storniert',
+    cancelled: 'Aufgabe abgesagt',
     reassigned: 'Diese Aufgabe ist dir nicht mehr zugewiesen',
   },
   unreachable: {
@@ -44,12 +44,12 @@ export const tasks = {
     fromTomorrow: 'Ab morgen',
     newestFirst: 'Neueste zuerst',
     sameDayArrival: 'Anreise am selben Tag um {{time}}',
-    empty: 'Noch keine Aufgaben – neue kommen per Benachrichtigung',
+    empty: 'Noch keine Aufgaben – neue kommen per Mitteilung',
     emptyToday: 'Für heute ist nichts geplant',
     emptyDone: 'Hier erscheinen deine erledigten Aufgaben',
     allDone: 'Für heute ist alles erledigt',
     showUpcoming: 'Nächste Aufgaben ansehen',
-    showOlder: 'Ältere Aufgaben anzeigen',
+    showOlder: 'Ältere Aufgaben ansehen',
   },
   detail: {
     startFrom: 'Du kannst ab {{time}} starten',
@@ -63,7 +63,7 @@ export const tasks = {
   linen: {
     title: 'Wäsche',
     beds: 'Betten',
-    bedType: 'Bettentyp',
+    bedType: 'Bettart',
     towelsPerGuest: 'Handtücher pro Gast',
     towelTotal_one: '1 Handtuch insgesamt',
     towelTotal_other: '{{count}} Handtücher insgesamt',
@@ -71,15 +71,16 @@ export const tasks = {
   confirm: {
     title: 'Aufgabe abschließen',
     ready: 'Alles bereit',
-    missing_one: 'Eins fehlt noch',
-    missing_other: '{{count}} Dinge fehlen noch',
+    missing_one: 'Eine Sache fehlt noch',
+    missing_other: '{{count}} Sachen fehlen noch',
     started: '{{name}} · Start {{time}}',
     before: 'Mindestens 1 Vorher-Foto',
     after: 'Mindestens 1 Nachher-Foto',
     requiredItems: 'Pflichtpunkte',
     uncheckedItems: 'Noch abzuhaken',
     photosNote: 'Nach dem Abschluss kannst du die Fotos nicht mehr ändern.',
-    accessNote: 'Auch der Zugangscode ist dann weg. Schließ also zuerst ab.',
+    accessNote:
+      'Auch der Zugangscode ist dann weg. Schließ also vorher die Tür ab.',
     submit: 'Bestätigen',
   },
   completed: {

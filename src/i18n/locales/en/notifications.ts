@@ -24,19 +24,19 @@ export const notifications = {
   },
   prompt: {
     title: 'Turn on notifications',
-    reason: 'So you don’t miss a new task',
+    reason: "So you don't miss a new task",
     dismiss: 'Not now',
   },
   settings: {
     notifications: 'Notifications',
     on: 'On',
     turnOn: 'Turn on',
-    offHint: 'Off. You won’t hear about new tasks.',
+    offHint: "Off. You won't hear about new tasks.",
     battery: 'Battery saving',
     turnOff: 'Turn off',
     batteryHint:
       'It can stop notifications. Choose Nitida in the list and allow it to run in the background.',
     openFailed:
-      'Couldn’t open the phone’s settings. Open them from the home screen.',
+      "Couldn't open the phone's settings. Open them from the home screen.",
   },
 };

@@ -3,7 +3,8 @@ export const site = {
   directions: 'Directions',
   map: 'Map around {{property}}',
   noMapsApp: 'No maps app found. Install one to get directions.',
-  settingsFailed: "Couldn't open Settings. Open them from your home screen.",
+  settingsFailed:
+    "Couldn't open the phone's settings. Open them from the home screen.",
   access: {
     title: 'Access',
     code: 'Access code',
@@ -75,7 +76,7 @@ export const site = {
           'The access code is no longer available. To get back in, contact your coordinator.',
       },
       removed: {
-        title: 'This task is no longer in your list',
+        title: 'This task is no longer on your list',
         message: 'If you still need to get in, contact your coordinator.',
       },
     },

@@ -24,7 +24,7 @@ export const auth = {
     accountNotFound: 'Cuenta no encontrada, contacta con tu coordinador',
     invalidCode: 'El código es incorrecto o ha caducado. Revísalo o pide otro.',
     tooManyAttempts: 'Demasiados códigos incorrectos. Pide otro.',
-    rateLimited: 'Demasiadas solicitudes. Espera un poco e inténtalo de nuevo.',
+    rateLimited: 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
     mailNotSent:
       'No hemos podido enviar el correo. Inténtalo de nuevo en un minuto.',
     unreachable:

@@ -17,7 +17,7 @@ export const common = {
   tabs: {
     today: 'Hoy',
     upcoming: 'Próximas',
-    done: 'Hechas',
+    done: 'Terminadas',
     withBadge: '{{tab}}, {{total}} por aceptar',
   },
   screenError: {

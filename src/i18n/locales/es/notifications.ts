@@ -23,7 +23,7 @@ export const notifications = {
     dismiss: 'Cerrar la notificación',
   },
   prompt: {
-    title: 'Activar las notificaciones',
+    title: 'Activar notificaciones',
     reason: 'Para no perderte ninguna tarea',
     dismiss: 'Ahora no',
   },
@@ -31,7 +31,7 @@ export const notifications = {
     notifications: 'Notificaciones',
     on: 'Activadas',
     turnOn: 'Activar',
-    offHint: 'Desactivadas. No recibirás avisos de tareas nuevas.',
+    offHint: 'Desactivadas. No te enterarás de las tareas nuevas.',
     battery: 'Ahorro de batería',
     turnOff: 'Desactivar',
     batteryHint:

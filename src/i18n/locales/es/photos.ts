@@ -15,7 +15,7 @@ export const photos = {
     after: 'Añadir una foto de después',
   },
   hint: {
-    before: 'Muestra las habitaciones como las encontraste.',
+    before: 'Muestra las habitaciones como las has encontrado.',
     after: 'Muestra las habitaciones como las dejas.',
   },
   source: {
@@ -34,7 +34,7 @@ export const photos = {
   limitReached:
     'El límite es de {{limit}} fotos. Elimina una para añadir otra.',
   failedRetry: 'Error · Reintentar',
-  notLoaded: 'No se pudo cargar la foto',
+  notLoaded: 'No se ha podido cargar la foto',
   notLoadedMessage:
     'Esta foto aún no está en tu móvil. Se cargará cuando tengas conexión.',
   previous: 'Foto anterior',
@@ -45,20 +45,22 @@ export const photos = {
   referenceLabel: 'Foto de ejemplo: {{item}}',
   captureFailure: {
     permission_denied: {
-      camera: 'Permite la cámara en los ajustes del móvil para hacer fotos.',
+      camera:
+        'Permite el acceso a la cámara en los ajustes del móvil para hacer fotos.',
       gallery:
         'Permite el acceso a las fotos en los ajustes del móvil para usar la galería.',
     },
     failed: {
-      camera: 'La cámara no devolvió ninguna foto. Inténtalo de nuevo.',
-      gallery: 'La galería no devolvió ninguna foto. Inténtalo de nuevo.',
+      camera: 'No se ha podido hacer la foto. Inténtalo de nuevo.',
+      gallery:
+        'No se ha podido abrir la foto de la galería. Inténtalo de nuevo.',
     },
     camera_unavailable:
       'La cámara no está disponible. Elige una foto de la galería.',
     storage_full:
-      'El móvil está lleno y una foto no se guardó. Libera espacio e inténtalo de nuevo.',
+      'El móvil está lleno y una foto no se ha guardado. Libera espacio e inténtalo de nuevo.',
     unreadable_image:
-      'Una imagen no se pudo leer y no se añadió. Prueba con otra.',
-    limit_reached: 'Las fotos que superaban el límite no se añadieron.',
+      'Una foto no se ha podido leer y no se ha añadido. Prueba con otra.',
+    limit_reached: 'Las fotos que superaban el límite no se han añadido.',
   },
 };

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Informar de un problema',
-  cardTitle: 'Problemas informados',
+  cardTitle: 'Problemas comunicados',
   categoryLabel: '¿Qué has encontrado?',
   category: {
     damage: 'Daño',
@@ -12,7 +12,7 @@ export const reports = {
   },
   chooseCategory: 'Elige el tipo de problema.',
   descriptionLabel: 'Descríbelo',
-  descriptionPlaceholder: '¿Qué es y en qué habitación?',
+  descriptionPlaceholder: '¿Qué pasa y en qué habitación?',
   describeOther: 'Describe el problema en pocas palabras.',
   urgentLabel: 'Urgente para el próximo huésped',
   urgentChip: 'Urgente',
@@ -33,9 +33,9 @@ export const reports = {
       message: 'Tu aviso se enviará en cuanto tengas conexión.',
     },
     failed: {
-      title: 'No se envió todo',
+      title: 'No se ha enviado todo',
       message:
-        'Se rechazó el aviso o una de sus fotos. Abre los detalles para reintentarlo.',
+        'Se ha rechazado el aviso o una de sus fotos. Abre los detalles para intentarlo de nuevo.',
     },
   },
   callIfUrgent: 'Si no puede esperar, llama a tu coordinador.',

@@ -4,7 +4,7 @@ export const site = {
   map: 'Mapa de la zona de {{property}}',
   noMapsApp: 'No hay ninguna app de mapas. Instala una para ver cómo llegar.',
   settingsFailed:
-    'No se han podido abrir los ajustes. Ábrelos desde la pantalla de inicio.',
+    'No se han podido abrir los ajustes del móvil. Ábrelos desde la pantalla de inicio.',
   access: {
     title: 'Acceso',
     code: 'Código de acceso',
@@ -47,7 +47,8 @@ export const site = {
       },
       imprecise: {
         title: 'Tu ubicación no es lo bastante exacta',
-        message: 'Sal fuera o acércate a una ventana y comprueba de nuevo.',
+        message:
+          'Sal a la calle o acércate a una ventana y comprueba de nuevo.',
       },
       timeout: {
         title: 'No se ha encontrado tu ubicación',
@@ -64,7 +65,7 @@ export const site = {
       unreachable: {
         title: 'No se han podido obtener los datos de acceso',
         message:
-          'Hace falta conexión. Ve a un sitio con cobertura y vuelve a intentarlo.',
+          'Hace falta conexión. Ve a un sitio con cobertura e inténtalo de nuevo.',
       },
       expired: {
         title: 'Los datos de acceso han caducado',
@@ -92,7 +93,7 @@ export const site = {
     joined: 'Conectado',
     joinFailed: 'No se ha podido conectar al wifi',
     joinByHand:
-      'Vuelve a intentarlo dentro o elige esta red en los ajustes del móvil.',
+      'Inténtalo de nuevo cuando estés dentro o elige esta red en los ajustes del móvil.',
   },
   calendar: {
     title: 'Calendario',
@@ -106,8 +107,8 @@ export const site = {
       updated: 'Evento actualizado',
       denied: 'Permite el acceso al calendario para añadir tus tareas.',
       no_calendar:
-        'No hay ningún calendario editable. Crea uno en tu app de calendario.',
-      failed: 'No se ha podido usar tu calendario. Vuelve a intentarlo.',
+        'No hay ningún calendario disponible. Crea uno en tu app de calendario.',
+      failed: 'No se ha podido usar tu calendario. Inténtalo de nuevo.',
     },
   },
 };

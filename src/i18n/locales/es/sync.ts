@@ -4,10 +4,10 @@ export const sync = {
   nothingElse: 'Nada más que enviar',
   lastSync: 'Última comprobación: {{time}}',
   offline:
-    'Sin conexión – tu trabajo está guardado en el móvil y se enviará cuando tengas conexión',
-  stillOffline: 'Sigue sin haber conexión. Seguiremos intentándolo.',
+    'Sin conexión – tu trabajo está guardado en el móvil y se enviará cuando vuelva la conexión',
+  stillOffline: 'Aún no hay conexión. Seguiremos intentándolo.',
   unreadableWork:
-    'Parte del trabajo guardado en el móvil no se pudo leer y no se envió. Revisa tus últimas tareas y avisa a tu coordinador.',
+    'Parte del trabajo guardado en el móvil no se ha podido leer ni enviar. Revisa tus últimas tareas y avisa a tu coordinador.',
   retryNow: 'Reintentar ahora',
   details: 'Detalles',
   discard: 'Descartar',
@@ -33,48 +33,49 @@ export const sync = {
     before_other: '{{count}} fotos de antes',
     after_one: '{{count}} foto de después',
     after_other: '{{count}} fotos de después',
-    report_one: '{{count}} foto de problema',
-    report_other: '{{count}} fotos de problemas',
+    report_one: '{{count}} foto del problema',
+    report_other: '{{count}} fotos del problema',
   },
-  completionBlocked: 'Espera a que reenvíes o sustituyas la foto sin enviar.',
-  photosFailed_one: 'Una foto no se envió',
-  photosFailed_other: '{{count}} fotos no se enviaron',
-  reportFailed: 'Un aviso no se envió',
+  completionBlocked:
+    'Primero reenvía o sustituye la foto que no se ha enviado.',
+  photosFailed_one: 'No se ha enviado una foto',
+  photosFailed_other: 'No se han enviado {{count}} fotos',
+  reportFailed: 'No se ha enviado un aviso',
   deletePhotosTitle_one: '¿Eliminar esta foto?',
   deletePhotosTitle_other: '¿Eliminar {{count}} fotos?',
   discardReportTitle: '¿Descartar este aviso?',
-  discardMessage: 'Tu coordinador no lo recibirá. No se puede deshacer.',
+  discardMessage: 'Tu coordinador no recibirá nada. No se puede deshacer.',
   captureInterrupted:
-    'La app se cerró con la cámara abierta y la foto no se guardó. Hazla de nuevo.',
+    'La app se ha cerrado con la cámara abierta y la foto no se ha guardado. Hazla de nuevo.',
   reason: {
     task_removed:
       'La tarea ya no está en tu lista. Sus fotos se quedan aquí y se enviarán si vuelve a ser tuya.',
     task_not_accepted: 'Acepta la tarea de nuevo para enviar sus fotos.',
     task_completed: 'La tarea ya está terminada y no admite más fotos.',
     report_failed: 'Primero hay que enviar el aviso.',
-    file_missing: 'La imagen ya no está en el móvil. Elimínala y haz otra.',
+    file_missing: 'La foto ya no está en el móvil. Elimínala y haz otra.',
     photo_limit_reached:
-      'Se alcanzó el límite de fotos. Elimina otra foto y reinténtalo.',
-    photo_empty: 'La imagen está vacía. Elimínala y haz otra.',
+      'Has llegado al límite de fotos. Elimina otra foto e inténtalo de nuevo.',
+    photo_empty: 'La foto está vacía. Elimínala y haz otra.',
     photo_invalid:
-      'La imagen está dañada. Reinténtalo, o elimínala y haz otra.',
-    photo_too_large: 'La imagen es demasiado grande. Elimínala y haz otra.',
+      'La foto está dañada. Inténtalo de nuevo, o elimínala y haz otra.',
+    photo_too_large: 'La foto es demasiado grande. Elimínala y haz otra.',
     request_too_large: 'Es demasiado grande para enviarlo.',
     task_not_found:
       'No se encuentra la tarea. Avisa directamente a tu coordinador.',
-    wrong_task_status: 'La tarea ha cambiado. Revísala y reinténtalo.',
+    wrong_task_status: 'La tarea ha cambiado. Revísala e inténtalo de nuevo.',
     other:
-      'No se aceptó. Reinténtalo y avisa a tu coordinador si vuelve a pasar.',
+      'Se ha rechazado el envío. Inténtalo de nuevo y avisa a tu coordinador si vuelve a pasar.',
   },
   notice: {
-    invalid_transition: 'La tarea ha cambiado y se deshizo tu último paso',
+    invalid_transition: 'La tarea ha cambiado y se ha deshecho tu último paso',
     wrong_task_status:
-      'El estado de la tarea cambió y se deshizo tu último cambio',
+      'El estado de la tarea ha cambiado y se ha deshecho lo último que hiciste',
     start_too_early:
-      'No se empezó: es pronto para esta tarea. Revisa su horario.',
-    photos_missing: 'No se terminó: falta una foto de antes o de después',
+      'Sin empezar: aún es pronto para esta tarea. Revisa su horario.',
+    photos_missing: 'Sin terminar: falta una foto de antes o de después',
     checklist_incomplete:
-      'No se terminó: falta marcar un punto obligatorio de la lista',
-    other: 'Tu último cambio no se aceptó. Revisa la tarea.',
+      'Sin terminar: falta marcar un punto obligatorio de la lista',
+    other: 'Se ha rechazado tu último cambio. Revisa la tarea.',
   },
 };

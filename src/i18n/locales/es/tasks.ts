@@ -17,13 +17,13 @@ export const tasks = {
   },
   removal: {
     cancelled: 'Tarea cancelada',
-    reassigned: 'Esta tarea ya no está asignada a ti',
+    reassigned: 'Ya no tienes asignada esta tarea',
   },
   unreachable: {
-    task: 'No se pudo cargar esta tarea',
-    list: 'No se pudieron cargar tus tareas',
-    history: 'No se pudieron cargar las tareas anteriores',
-    message: 'Comprueba tu conexión e inténtalo de nuevo.',
+    task: 'No se ha podido cargar esta tarea',
+    list: 'No se han podido cargar tus tareas',
+    history: 'No se han podido cargar las tareas anteriores',
+    message: 'Revisa tu conexión e inténtalo de nuevo.',
   },
   send: {
     sending: 'Enviando…',
@@ -33,8 +33,8 @@ export const tasks = {
     photosUploading_other: 'Enviando {{count}} fotos',
     photosWaiting_one: '1 foto por enviar',
     photosWaiting_other: '{{count}} fotos por enviar',
-    failed_one: 'No se pudo enviar 1 elemento',
-    failed_other: 'No se pudieron enviar {{count}} elementos',
+    failed_one: 'No se ha podido enviar 1 elemento',
+    failed_other: 'No se han podido enviar {{count}} elementos',
     review: 'Revisar',
   },
   list: {
@@ -43,13 +43,13 @@ export const tasks = {
     taskCount_other: '{{count}} tareas',
     fromTomorrow: 'A partir de mañana',
     newestFirst: 'Las más recientes primero',
-    sameDayArrival: 'Llegada el mismo día: {{time}}',
+    sameDayArrival: 'Llegada el mismo día a las {{time}}',
     empty: 'Aún no hay tareas – las nuevas llegan por notificación',
     emptyToday: 'No hay nada previsto para hoy',
     emptyDone: 'Aquí aparecen las tareas que terminas',
     allDone: 'Todo listo por hoy',
-    showUpcoming: 'Ver lo que viene',
-    showOlder: 'Mostrar tareas anteriores',
+    showUpcoming: 'Ver las próximas',
+    showOlder: 'Ver tareas anteriores',
   },
   detail: {
     startFrom: 'Puedes empezar desde: {{time}}',
@@ -70,7 +70,7 @@ export const tasks = {
   },
   confirm: {
     title: 'Terminar tarea',
-    ready: 'Todo listo para terminar',
+    ready: 'Todo listo',
     missing_one: 'Falta una cosa',
     missing_other: 'Faltan {{count}} cosas',
     started: '{{name}} · inicio {{time}}',
@@ -80,7 +80,7 @@ export const tasks = {
     uncheckedItems: 'Falta marcar',
     photosNote: 'Las fotos no se pueden cambiar después de terminar la tarea.',
     accessNote:
-      'El código de acceso tampoco estará disponible, así que cierra antes.',
+      'El código de acceso dejará de estar disponible, así que cierra antes con llave.',
     submit: 'Confirmar',
   },
   completed: {
@@ -93,9 +93,9 @@ export const tasks = {
     nextTask: 'Siguiente tarea',
     showTasks: 'Volver a mis tareas',
     blocked: {
-      title: 'No se pudo enviar una foto',
+      title: 'No se ha podido enviar una foto',
       message:
-        'Reinténtalo o sustitúyela. Hasta entonces, tu coordinador no verá la tarea como terminada.',
+        'Reenvíala o sustitúyela. Hasta entonces, tu coordinador no verá la tarea como terminada.',
       action: 'Abrir fotos',
     },
     refused: {

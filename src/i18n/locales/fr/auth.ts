@@ -25,7 +25,7 @@ export const auth = {
     invalidCode:
       'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un nouveau.',
     tooManyAttempts: 'Trop de codes incorrects. Demandez-en un nouveau.',
-    rateLimited: 'Trop de demandes. Patientez un peu, puis réessayez.',
+    rateLimited: 'Trop d’essais. Patientez un peu, puis réessayez.',
     mailNotSent: 'L’e-mail n’a pas pu être envoyé. Réessayez dans une minute.',
     unreachable: 'Serveur injoignable. Vérifiez votre connexion et réessayez.',
     serverError: 'Le serveur a un problème. Réessayez dans une minute.',

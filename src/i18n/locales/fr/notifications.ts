@@ -31,11 +31,11 @@ export const notifications = {
     notifications: 'Notifications',
     on: 'Activées',
     turnOn: 'Activer',
-    offHint: 'Désactivées. Les nouvelles tâches ne vous seront pas signalées.',
-    battery: 'Économie de batterie',
+    offHint: 'Désactivées. Vous risquez de manquer de nouvelles tâches.',
+    battery: 'Économiseur de batterie',
     turnOff: 'Désactiver',
     batteryHint:
-      'Elle peut bloquer les notifications. Choisissez Nitida dans la liste et autorisez-la en arrière-plan.',
+      'Il peut bloquer les notifications. Choisissez Nitida dans la liste et autorisez-la en arrière-plan.',
     openFailed:
       'Impossible d’ouvrir les réglages du téléphone. Ouvrez-les depuis l’écran d’accueil.',
   },

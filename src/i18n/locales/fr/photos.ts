@@ -11,8 +11,8 @@ export const photos = {
     report: 'Photo du problème {{number}}',
   },
   addFirst: {
-    before: 'Ajouter une photo avant',
-    after: 'Ajouter une photo après',
+    before: 'Ajouter une photo «\u00A0avant\u00A0»',
+    after: 'Ajouter une photo «\u00A0après\u00A0»',
   },
   hint: {
     before: 'Montrez les pièces à votre arrivée.',
@@ -28,11 +28,11 @@ export const photos = {
   noPhotos: 'Aucune photo',
   acceptFirst: 'Acceptez la tâche pour ajouter des photos.',
   readOnly:
-    'Cette tâche est terminée\u00a0: ses photos ne sont plus modifiables.',
+    'Cette tâche est terminée\u00A0: ses photos ne sont plus modifiables.',
   offline:
     'Hors ligne – les photos restent sur ce téléphone et partiront plus tard',
   limitReached:
-    'La limite est de {{limit}} photos. Supprimez-en une pour en ajouter.',
+    'La limite est de {{limit}} photos. Supprimez-en une pour en ajouter une autre.',
   failedRetry: 'Échec · Réessayer',
   notLoaded: 'Impossible de charger la photo',
   notLoadedMessage:
@@ -42,7 +42,7 @@ export const photos = {
   deletePhoto: 'Supprimer la photo',
   deleteMessage: 'Cette action est définitive.',
   referenceTitle: 'Le résultat attendu',
-  referenceLabel: 'Photo d’exemple\u00a0: {{item}}',
+  referenceLabel: 'Photo d’exemple\u00A0: {{item}}',
   captureFailure: {
     permission_denied: {
       camera:
@@ -51,15 +51,15 @@ export const photos = {
         'Autorisez l’accès aux photos dans les réglages du téléphone pour utiliser la galerie.',
     },
     failed: {
-      camera: 'L’appareil photo n’a pas fourni de photo. Réessayez.',
-      gallery: 'La galerie n’a pas fourni de photo. Réessayez.',
+      camera: 'La photo n’a pas été prise. Réessayez.',
+      gallery: 'Impossible de récupérer la photo dans la galerie. Réessayez.',
     },
     camera_unavailable:
       'L’appareil photo est indisponible. Choisissez une photo dans la galerie.',
     storage_full:
-      'Votre téléphone est plein\u00a0: une photo n’a pas été enregistrée. Libérez de l’espace et réessayez.',
+      'Votre téléphone est plein\u00A0: une photo n’a pas été enregistrée. Libérez de l’espace et réessayez.',
     unreadable_image:
-      'Une image est illisible et n’a pas été ajoutée. Essayez-en une autre.',
-    limit_reached: 'Les photos au-delà de la limite n’ont pas été ajoutées.',
+      'Une photo est illisible et n’a pas été ajoutée. Essayez-en une autre.',
+    limit_reached: 'Les photos en trop n’ont pas été ajoutées.',
   },
 };

@@ -1,7 +1,7 @@
 export const reports = {
   title: 'Signaler un problème',
   cardTitle: 'Problèmes signalés',
-  categoryLabel: 'Qu’avez-vous constaté\u00a0?',
+  categoryLabel: 'Qu’avez-vous constaté\u00A0?',
   category: {
     damage: 'Dégât',
     needs_repair: 'À réparer',
@@ -11,8 +11,8 @@ export const reports = {
     other: 'Autre',
   },
   chooseCategory: 'Choisissez le type de problème.',
-  descriptionLabel: 'Décrivez-le',
-  descriptionPlaceholder: 'De quoi s’agit-il, et dans quelle pièce\u00a0?',
+  descriptionLabel: 'Description',
+  descriptionPlaceholder: 'De quoi s’agit-il, et dans quelle pièce\u00A0?',
   describeOther: 'Décrivez le problème en quelques mots.',
   urgentLabel: 'Urgent pour le prochain voyageur',
   urgentChip: 'Urgent',
@@ -36,7 +36,7 @@ export const reports = {
     failed: {
       title: 'Tout n’a pas été envoyé',
       message:
-        'Le signalement ou l’une de ses photos a été refusé. Ouvrez les détails pour réessayer.',
+        'L’envoi du signalement ou d’une de ses photos a été refusé. Ouvrez les détails pour réessayer.',
     },
   },
   callIfUrgent: 'Si cela ne peut pas attendre, appelez votre responsable.',

@@ -8,9 +8,9 @@ export const settings = {
   version: 'Nitida {{version}}',
   signOut: {
     action: 'Se déconnecter',
-    title: 'Se déconnecter ?',
+    title: 'Se déconnecter\u00A0?',
     message:
-      'Vous ne recevrez plus de tâches sur ce téléphone avant de vous reconnecter.',
+      'Vous ne recevrez plus de tâches sur ce téléphone jusqu’à votre prochaine connexion.',
     unsentWarning_one:
       '{{count}} élément n’a pas encore été envoyé. Il reste sur ce téléphone et ne partira qu’à votre prochaine connexion ici.',
     unsentWarning_other:

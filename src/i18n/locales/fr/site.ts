@@ -4,7 +4,7 @@ export const site = {
   map: 'Plan autour de {{property}}',
   noMapsApp: 'Aucune appli de cartes. Installez-en une pour voir l’itinéraire.',
   settingsFailed:
-    'Impossible d’ouvrir les réglages. Ouvrez-les depuis l’écran d’accueil.',
+    'Impossible d’ouvrir les réglages du téléphone. Ouvrez-les depuis l’écran d’accueil.',
   access: {
     title: 'Accès',
     code: 'Code d’accès',
@@ -52,7 +52,7 @@ export const site = {
       },
       timeout: {
         title: 'Position introuvable',
-        message: 'Placez-vous à ciel ouvert, puis vérifiez à nouveau.',
+        message: 'Allez à l’extérieur, puis vérifiez à nouveau.',
       },
       not_accepted: {
         title: 'Acceptez d’abord la tâche',
@@ -60,10 +60,11 @@ export const site = {
       },
       no_secret: {
         title: 'Aucun code d’accès enregistré',
-        message: 'Lisez les consignes d’arrivée ou prévenez votre responsable.',
+        message:
+          'Lisez les instructions d’arrivée ou prévenez votre responsable.',
       },
       unreachable: {
-        title: 'Impossible d’obtenir l’accès',
+        title: 'Impossible de charger les informations d’accès',
         message: 'Il faut une connexion. Allez là où vous captez et réessayez.',
       },
       expired: {
@@ -106,7 +107,7 @@ export const site = {
       updated: 'Événement mis à jour',
       denied: 'Autorisez l’accès à l’agenda pour ajouter vos tâches.',
       no_calendar:
-        'Aucun agenda modifiable. Créez-en un dans votre appli d’agenda.',
+        'Aucun agenda disponible. Créez-en un dans votre appli d’agenda.',
       failed: 'Impossible d’utiliser votre agenda. Réessayez.',
     },
   },

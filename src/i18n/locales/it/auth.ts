@@ -25,7 +25,7 @@ export const auth = {
     invalidCode:
       'Il codice è errato o scaduto. Controllalo o richiedine uno nuovo.',
     tooManyAttempts: 'Troppi codici errati. Richiedine uno nuovo.',
-    rateLimited: 'Troppe richieste. Aspetta un po’ e riprova.',
+    rateLimited: 'Troppi tentativi. Aspetta un po’ e riprova.',
     mailNotSent:
       'Non siamo riusciti a inviare l’e-mail. Riprova tra un minuto.',
     unreachable:

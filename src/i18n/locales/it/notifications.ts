@@ -37,6 +37,6 @@ export const notifications = {
     batteryHint:
       'Può bloccare le notifiche. Scegli Nitida nell’elenco e consenti l’uso in background.',
     openFailed:
-      'Impossibile aprire le impostazioni del telefono. Aprile dalla schermata iniziale.',
+      'Impossibile aprire le impostazioni del telefono. Aprile dalla schermata Home.',
   },
 };

@@ -27,8 +27,7 @@ export const photos = {
   morePhotos: 'Altre {{total}} foto',
   noPhotos: 'Nessuna foto',
   acceptFirst: 'Accetta l’incarico per aggiungere foto.',
-  readOnly:
-    'Questo incarico è completato, quindi le foto non si possono cambiare.',
+  readOnly: 'L’incarico è completato: le foto non si possono più modificare.',
   offline: 'Offline – le foto restano sul telefono e saranno inviate più tardi',
   limitReached:
     'Il limite è di {{limit}} foto. Eliminane una per aggiungerne un’altra.',
@@ -40,25 +39,25 @@ export const photos = {
   next: 'Foto successiva',
   deletePhoto: 'Elimina foto',
   deleteMessage: 'Non si può annullare.',
-  referenceTitle: 'Come deve risultare',
+  referenceTitle: 'Come deve essere',
   referenceLabel: 'Foto di esempio: {{item}}',
   captureFailure: {
     permission_denied: {
       camera:
-        'Consenti la fotocamera nelle impostazioni del telefono per scattare foto.',
+        'Consenti l’accesso alla fotocamera nelle impostazioni del telefono per scattare foto.',
       gallery:
         'Consenti l’accesso alle foto nelle impostazioni del telefono per usare la galleria.',
     },
     failed: {
-      camera: 'La fotocamera non ha restituito la foto. Riprova.',
-      gallery: 'La galleria non ha restituito la foto. Riprova.',
+      camera: 'La foto non è stata scattata. Riprova.',
+      gallery: 'Impossibile prendere la foto dalla galleria. Riprova.',
     },
     camera_unavailable:
       'La fotocamera non è disponibile. Scegli una foto dalla galleria.',
     storage_full:
       'Il telefono è pieno e una foto non è stata salvata. Libera spazio e riprova.',
     unreadable_image:
-      'Un’immagine era illeggibile e non è stata aggiunta. Provane un’altra.',
+      'Una foto era illeggibile e non è stata aggiunta. Provane un’altra.',
     limit_reached: 'Le foto oltre il limite non sono state aggiunte.',
   },
 };

@@ -5,19 +5,19 @@ export const reports = {
   category: {
     damage: 'Danno',
     needs_repair: 'Da riparare',
-    supplies_low: 'Scorte scarse',
+    supplies_low: 'Poche scorte',
     left_by_guest: 'Oggetto dimenticato',
     cannot_get_in: 'Non riesco a entrare',
     other: 'Altro',
   },
   chooseCategory: 'Scegli il tipo di problema.',
   descriptionLabel: 'Descrivilo',
-  descriptionPlaceholder: 'Che cos’è e in quale stanza?',
+  descriptionPlaceholder: 'Di cosa si tratta e in quale stanza?',
   describeOther: 'Descrivi il problema in poche parole.',
   urgentLabel: 'Urgente per il prossimo ospite',
   urgentChip: 'Urgente',
   send: 'Invia al coordinatore',
-  discardDraft: 'Scarta segnalazione',
+  discardDraft: 'Elimina segnalazione',
   taskRemoved:
     'Questo incarico non è più nel tuo elenco. Puoi comunque inviare la segnalazione.',
   delivery: {

@@ -1,10 +1,10 @@
 export const site = {
-  openAccess: 'Apri accesso',
+  openAccess: 'Vedi accesso',
   directions: 'Indicazioni',
   map: 'Mappa intorno a {{property}}',
   noMapsApp: 'Nessuna app di mappe. Installane una per le indicazioni.',
   settingsFailed:
-    'Impossibile aprire le impostazioni. Aprile dalla schermata Home.',
+    'Impossibile aprire le impostazioni del telefono. Aprile dalla schermata Home.',
   access: {
     title: 'Accesso',
     code: 'Codice di accesso',
@@ -17,7 +17,7 @@ export const site = {
     reportProblem: 'Segnala un problema',
     checking: {
       title: 'Controllo della posizione…',
-      message: 'Il codice si vede solo vicino all’alloggio.',
+      message: 'Il codice si vede solo sul posto.',
     },
     hidden: {
       title: 'Dati di accesso nascosti',
@@ -43,7 +43,7 @@ export const site = {
       },
       location_off: {
         title: 'La posizione è disattivata',
-        message: 'Attivala per confermare che sei all’alloggio.',
+        message: 'Attivala per confermare che sei sul posto.',
       },
       imprecise: {
         title: 'La tua posizione non è abbastanza precisa',
@@ -55,12 +55,11 @@ export const site = {
       },
       not_accepted: {
         title: 'Prima accetta l’incarico',
-        message: 'Poi vedrai il codice di accesso vicino all’alloggio.',
+        message: 'Poi vedrai il codice di accesso sul posto.',
       },
       no_secret: {
         title: 'Nessun codice di accesso registrato',
-        message:
-          'Leggi le istruzioni di check-in o avvisa il tuo coordinatore.',
+        message: 'Leggi le istruzioni di check-in o avvisa il coordinatore.',
       },
       unreachable: {
         title: 'Impossibile ottenere i dati di accesso',
@@ -106,7 +105,7 @@ export const site = {
       updated: 'Evento aggiornato',
       denied: 'Consenti l’accesso al calendario per aggiungere gli incarichi.',
       no_calendar:
-        'Nessun calendario modificabile. Creane uno nell’app del calendario.',
+        'Nessun calendario disponibile. Creane uno nell’app del calendario.',
       failed: 'Impossibile usare il calendario. Riprova.',
     },
   },

@@ -7,10 +7,10 @@ export const sync = {
     'Offline – il tuo lavoro è salvato sul telefono e partirà quando torni online',
   stillOffline: 'Ancora nessuna connessione. Continuiamo a provare.',
   unreadableWork:
-    'Parte del lavoro salvato sul telefono era illeggibile e non è stato inviato. Controlla gli ultimi incarichi e avvisa il coordinatore.',
+    'Parte del lavoro salvato sul telefono era illeggibile e non è stata inviata. Controlla gli ultimi incarichi e avvisa il coordinatore.',
   retryNow: 'Riprova ora',
   details: 'Dettagli',
-  discard: 'Scarta',
+  discard: 'Elimina',
   sending: 'Invio in corso',
   sendState: {
     uploaded: 'Inviato',
@@ -18,7 +18,7 @@ export const sync = {
     failed: 'Non inviato',
   },
   removedTask: 'Incarico non più nel tuo elenco',
-  drafts: 'Segnalazioni non finite',
+  drafts: 'Segnalazioni da finire',
   change: {
     accept: 'Incarico accettato',
     start: 'Incarico iniziato',
@@ -33,17 +33,16 @@ export const sync = {
     before_other: '{{count}} foto del prima',
     after_one: '{{count}} foto del dopo',
     after_other: '{{count}} foto del dopo',
-    report_one: '{{count}} foto di problema',
-    report_other: '{{count}} foto di problemi',
+    report_one: '{{count}} foto del problema',
+    report_other: '{{count}} foto del problema',
   },
-  completionBlocked:
-    'Attende che tu reinvii o sostituisca la foto non inviata.',
+  completionBlocked: 'Prima invia di nuovo o sostituisci la foto non inviata.',
   photosFailed_one: 'Una foto non è stata inviata',
   photosFailed_other: '{{count}} foto non sono state inviate',
   reportFailed: 'Una segnalazione non è stata inviata',
   deletePhotosTitle_one: 'Eliminare questa foto?',
   deletePhotosTitle_other: 'Eliminare {{count}} foto?',
-  discardReportTitle: 'Scartare questa segnalazione?',
+  discardReportTitle: 'Eliminare questa segnalazione?',
   discardMessage: 'Il coordinatore non riceverà nulla. Non si può annullare.',
   captureInterrupted:
     'L’app si è chiusa con la fotocamera aperta e la foto non è stata salvata. Scattala di nuovo.',
@@ -51,20 +50,20 @@ export const sync = {
     task_removed:
       'L’incarico non è più nel tuo elenco. Le foto restano qui e partiranno se ti viene riassegnato.',
     task_not_accepted: 'Accetta di nuovo l’incarico per inviare le foto.',
-    task_completed: 'L’incarico è già completato e non accetta altre foto.',
+    task_completed:
+      'L’incarico è già completato: non puoi aggiungere altre foto.',
     report_failed: 'Prima va inviata la segnalazione.',
     file_missing:
-      'L’immagine non è più sul telefono. Eliminala e scattane un’altra.',
+      'La foto non è più sul telefono. Eliminala e scattane un’altra.',
     photo_limit_reached:
       'Hai raggiunto il limite di foto. Eliminane un’altra e riprova.',
-    photo_empty: 'L’immagine è vuota. Eliminala e scattane un’altra.',
+    photo_empty: 'La foto è vuota. Eliminala e scattane un’altra.',
     photo_invalid:
-      'L’immagine è danneggiata. Riprova, oppure eliminala e scattane un’altra.',
-    photo_too_large:
-      'L’immagine è troppo grande. Eliminala e scattane un’altra.',
+      'La foto è danneggiata. Riprova, oppure eliminala e scattane un’altra.',
+    photo_too_large: 'La foto è troppo grande. Eliminala e scattane un’altra.',
     request_too_large: 'È troppo grande per l’invio.',
     task_not_found:
-      'L’incarico non si trova. Avvisa direttamente il coordinatore.',
+      'Incarico non trovato. Avvisa direttamente il coordinatore.',
     wrong_task_status:
       'Nel frattempo l’incarico è cambiato. Controllalo e riprova.',
     other:

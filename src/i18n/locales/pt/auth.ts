@@ -7,7 +7,7 @@ export const auth = {
     send: 'Enviar código',
     haveCode: 'Já tenho um código',
     sessionExpired:
-      'Inicia sessão outra vez. O trabalho por enviar continua neste telemóvel.',
+      'Inicia sessão novamente. O trabalho por enviar continua neste telemóvel.',
   },
   code: {
     title: 'Vê o teu e-mail',
@@ -24,11 +24,11 @@ export const auth = {
     accountNotFound: 'Conta não encontrada, contacta o teu coordenador',
     invalidCode: 'O código está errado ou expirou. Confirma-o ou pede um novo.',
     tooManyAttempts: 'Demasiados códigos errados. Pede um novo.',
-    rateLimited: 'Demasiados pedidos. Espera um pouco e tenta novamente.',
+    rateLimited: 'Demasiadas tentativas. Espera um pouco e tenta novamente.',
     mailNotSent:
       'Não conseguimos enviar o e-mail. Tenta novamente dentro de um minuto.',
     unreachable:
-      'Sem ligação ao servidor. Verifica a tua ligação e tenta novamente.',
+      'Não foi possível contactar o servidor. Verifica a tua ligação e tenta novamente.',
     serverError:
       'O servidor está com um problema. Tenta novamente dentro de um minuto.',
     notSaved:

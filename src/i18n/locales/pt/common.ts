@@ -5,7 +5,7 @@ export const common = {
   done: 'OK',
   retry: 'Tentar novamente',
   add: 'Adicionar',
-  delete: 'Eliminar',
+  delete: 'Apagar',
   loading: 'A carregar',
   settings: 'Definições',
   today: 'Hoje',

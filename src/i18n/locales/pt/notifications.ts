@@ -23,7 +23,7 @@ export const notifications = {
     dismiss: 'Fechar a notificação',
   },
   prompt: {
-    title: 'Ativar as notificações',
+    title: 'Ativar notificações',
     reason: 'Para não perderes nenhuma tarefa',
     dismiss: 'Agora não',
   },
@@ -31,7 +31,7 @@ export const notifications = {
     notifications: 'Notificações',
     on: 'Ativadas',
     turnOn: 'Ativar',
-    offHint: 'Desativadas. Não vais receber avisos de novas tarefas.',
+    offHint: 'Desativadas. Não vais saber quando há novas tarefas.',
     battery: 'Poupança de bateria',
     turnOff: 'Desativar',
     batteryHint:

@@ -45,20 +45,21 @@ export const photos = {
   referenceLabel: 'Foto de exemplo: {{item}}',
   captureFailure: {
     permission_denied: {
-      camera: 'Permite a câmara nas definições do telemóvel para tirar fotos.',
+      camera:
+        'Permite o acesso à câmara nas definições do telemóvel para tirar fotos.',
       gallery:
         'Permite o acesso às fotos nas definições do telemóvel para usar a galeria.',
     },
     failed: {
-      camera: 'A câmara não devolveu nenhuma foto. Tenta outra vez.',
-      gallery: 'A galeria não devolveu nenhuma foto. Tenta outra vez.',
+      camera: 'Não foi possível tirar a foto. Tenta novamente.',
+      gallery: 'Não foi possível abrir a foto da galeria. Tenta novamente.',
     },
     camera_unavailable:
       'A câmara não está disponível. Escolhe uma foto da galeria.',
     storage_full:
-      'O telemóvel está cheio e uma foto não foi guardada. Liberta espaço e tenta outra vez.',
+      'O telemóvel está cheio e uma foto não foi guardada. Liberta espaço e tenta novamente.',
     unreadable_image:
-      'Uma imagem não pôde ser lida e não foi adicionada. Tenta outra.',
+      'Não foi possível ler uma foto, por isso não foi adicionada. Tenta outra.',
     limit_reached: 'As fotos acima do limite não foram adicionadas.',
   },
 };

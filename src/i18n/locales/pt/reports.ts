@@ -12,31 +12,31 @@ export const reports = {
   },
   chooseCategory: 'Escolhe o tipo de problema.',
   descriptionLabel: 'Descreve-o',
-  descriptionPlaceholder: 'O que é e em que divisão?',
+  descriptionPlaceholder: 'O que se passa e em que divisão?',
   describeOther: 'Descreve o problema em poucas palavras.',
   urgentLabel: 'Urgente para o próximo hóspede',
   urgentChip: 'Urgente',
   send: 'Enviar ao coordenador',
-  discardDraft: 'Descartar comunicação',
+  discardDraft: 'Descartar aviso',
   taskRemoved:
-    'Esta tarefa já não está na tua lista. Ainda podes enviar a comunicação.',
+    'Esta tarefa já não está na tua lista. Ainda podes enviar o aviso.',
   delivery: {
     sent: {
-      title: 'Comunicação enviada',
-      message: 'Obrigado. O teu coordenador já a pode ver.',
+      title: 'Aviso enviado',
+      message: 'Obrigado. O teu coordenador já o pode ver.',
     },
     sending: {
-      title: 'A enviar a comunicação',
-      message: 'Está guardada no telemóvel. Não precisas de esperar aqui.',
+      title: 'A enviar o aviso',
+      message: 'Está guardado no telemóvel. Não precisas de esperar aqui.',
     },
     offline: {
-      title: 'Guardada, ainda por enviar',
-      message: 'A comunicação é enviada assim que tiveres ligação.',
+      title: 'Guardado, ainda por enviar',
+      message: 'O aviso é enviado assim que tiveres ligação.',
     },
     failed: {
       title: 'Nem tudo foi enviado',
       message:
-        'A comunicação ou uma das fotos foi recusada. Abre os detalhes para tentar outra vez.',
+        'O envio do aviso ou de uma das fotos foi recusado. Abre os detalhes para tentar novamente.',
     },
   },
   callIfUrgent: 'Se não puder esperar, liga ao teu coordenador.',

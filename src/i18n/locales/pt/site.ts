@@ -1,10 +1,10 @@
 export const site = {
   openAccess: 'Ver acesso',
-  directions: 'Direções',
+  directions: 'Como chegar',
   map: 'Mapa da zona de {{property}}',
-  noMapsApp: 'Não há nenhuma app de mapas. Instala uma para ver as direções.',
+  noMapsApp: 'Não há nenhuma app de mapas. Instala uma para veres como chegar.',
   settingsFailed:
-    'Não foi possível abrir as definições. Abre-as no ecrã principal.',
+    'Não foi possível abrir as definições do telemóvel. Abre-as no ecrã principal.',
   access: {
     title: 'Acesso',
     code: 'Código de acesso',
@@ -26,18 +26,18 @@ export const site = {
     refusals: {
       too_far: {
         title: 'A {{distance}}',
-        message: 'Aproxima-te a menos de {{radius}}\u00A0m do alojamento',
+        message: 'Tens de estar a menos de {{radius}}\u00A0m do alojamento',
       },
       denied: {
-        title: 'É precisa a localização para mostrar o acesso',
+        title: 'É necessária a localização para mostrar o acesso',
         message: 'Só é verificada quando abres este painel.',
       },
       blocked: {
-        title: 'É precisa a localização para mostrar o acesso',
-        message: 'Permite-a para a Nitida nas definições do telemóvel.',
+        title: 'É necessária a localização para mostrar o acesso',
+        message: 'Dá permissão à Nitida nas definições do telemóvel.',
       },
       approximate_only: {
-        title: 'É precisa a localização exata',
+        title: 'É necessária a localização exata',
         message:
           'Ativa a localização exata para a Nitida nas definições do telemóvel.',
       },
@@ -46,12 +46,12 @@ export const site = {
         message: 'Ativa-a para confirmar que estás no alojamento.',
       },
       imprecise: {
-        title: 'A tua localização não é suficientemente exata',
+        title: 'A tua localização é pouco exata',
         message:
           'Vai para a rua ou para junto de uma janela e verifica de novo.',
       },
       timeout: {
-        title: 'Não foi possível encontrar a tua localização',
+        title: 'Localização não encontrada',
         message: 'Vai para um sítio ao ar livre e verifica de novo.',
       },
       not_accepted: {
@@ -65,7 +65,7 @@ export const site = {
       unreachable: {
         title: 'Não foi possível obter os dados de acesso',
         message:
-          'É precisa uma ligação. Vai para um sítio com rede e tenta de novo.',
+          'Precisas de ligação. Vai para um sítio com rede e tenta novamente.',
       },
       expired: {
         title: 'Os dados de acesso expiraram',
@@ -86,14 +86,14 @@ export const site = {
     automatic: 'Wi-Fi automático',
     network: 'Rede Wi-Fi',
     password: 'Palavra-passe',
-    noPassword: 'Não é precisa',
+    noPassword: 'Não é necessária',
     showPassword: 'Mostrar palavra-passe',
     hidePassword: 'Ocultar palavra-passe',
     join: 'Ligar',
     joined: 'Ligado',
     joinFailed: 'Não foi possível ligar ao Wi-Fi',
     joinByHand:
-      'Tenta de novo lá dentro ou escolhe esta rede nas definições do telemóvel.',
+      'Tenta novamente lá dentro ou escolhe esta rede nas definições do telemóvel.',
   },
   calendar: {
     title: 'Calendário',
@@ -107,8 +107,8 @@ export const site = {
       updated: 'Evento atualizado',
       denied: 'Permite o acesso ao calendário para adicionar as tuas tarefas.',
       no_calendar:
-        'Não há nenhum calendário editável. Cria um na tua app de calendário.',
-      failed: 'Não foi possível usar o teu calendário. Tenta de novo.',
+        'Não há nenhum calendário disponível. Cria um na tua app de calendário.',
+      failed: 'Não foi possível usar o teu calendário. Tenta novamente.',
     },
   },
 };

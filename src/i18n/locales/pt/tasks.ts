@@ -23,7 +23,7 @@ export const tasks = {
     task: 'Não foi possível carregar esta tarefa',
     list: 'Não foi possível carregar as tuas tarefas',
     history: 'Não foi possível carregar as tarefas anteriores',
-    message: 'Verifica a tua ligação e tenta de novo.',
+    message: 'Verifica a tua ligação e tenta novamente.',
   },
   send: {
     sending: 'A enviar…',
@@ -43,13 +43,13 @@ export const tasks = {
     taskCount_other: '{{count}} tarefas',
     fromTomorrow: 'A partir de amanhã',
     newestFirst: 'Mais recentes primeiro',
-    sameDayArrival: 'Chegada no mesmo dia: {{time}}',
+    sameDayArrival: 'Chegada no mesmo dia às {{time}}',
     empty: 'Ainda sem tarefas – as novas chegam por notificação',
     emptyToday: 'Nada previsto para hoje',
     emptyDone: 'As tarefas que concluíres aparecem aqui',
     allDone: 'Tudo feito por hoje',
-    showUpcoming: 'Ver o que se segue',
-    showOlder: 'Mostrar tarefas anteriores',
+    showUpcoming: 'Ver as próximas',
+    showOlder: 'Ver tarefas anteriores',
   },
   detail: {
     startFrom: 'Podes começar a partir de: {{time}}',
@@ -70,7 +70,7 @@ export const tasks = {
   },
   confirm: {
     title: 'Concluir tarefa',
-    ready: 'Tudo pronto para concluir',
+    ready: 'Tudo pronto',
     missing_one: 'Falta uma coisa',
     missing_other: 'Faltam {{count}} coisas',
     started: '{{name}} · início {{time}}',
@@ -81,7 +81,7 @@ export const tasks = {
     photosNote:
       'As fotos não podem ser alteradas depois de concluíres a tarefa.',
     accessNote:
-      'O código de acesso também deixa de estar disponível, por isso fecha primeiro.',
+      'O código de acesso deixa de estar disponível, por isso tranca primeiro a porta.',
     submit: 'Confirmar',
   },
   completed: {
@@ -96,7 +96,7 @@ export const tasks = {
     blocked: {
       title: 'Não foi possível enviar uma foto',
       message:
-        'Tenta de novo ou substitui-a. Até lá, o coordenador não vê a tarefa como concluída.',
+        'Tenta novamente ou substitui-a. Até lá, o coordenador não vê a tarefa como concluída.',
       action: 'Abrir fotos',
     },
     refused: {

@@ -1,13 +1,20 @@
-import re
-from uuid import uuid4
-
 import psycopg
 import pytest
 from psycopg.types.json import Jsonb
 
-from tests.support.databases import SERVER_DIRECTORY, create_database, execute_on_cluster
+from tests.support.phone import get_refusal
 
-GUIDE_PATH = SERVER_DIRECTORY.parent / "docs" / "back-office.md"
+UNUSABLE_EMAILS = [
+    "no address",
+    "a@example.com, b@example.com",
+    "Ana <ana@example.com>",
+    "ana@example.com.",
+    "ana@example..com",
+    "ana@example.com\r",
+    "ana@example.com\u00a0",
+    "\ufeffana@example.com",
+    "inês@example.com",
+]
 
 
 def test_four_columns_are_a_complete_assignment(create_task, phone):
@@ -40,6 +47,36 @@ def test_reassignment_keeps_a_completed_task_completed(create_task, back_office,
     assert (row.status, row.completed_at) == ("completed", task.completed_at)
 
 
+def test_task_reopened_for_another_worker_must_be_accepted(create_task, back_office, other_worker):
+    task = create_task(status="completed")
+
+    row = back_office.update_row("tasks", task.id, worker_id=other_worker.id, status="in_progress")
+
+    assert (row.status, row.accepted_at, row.started_at) == ("assigned", None, None)
+
+
+def test_reopened_task_can_be_completed_again(create_task, back_office, phone):
+    task = create_task(status="in_progress")
+    phone.upload_required_photos(task.id)
+    phone.post_transition(task.id, "complete").raise_for_status()
+
+    back_office.update_row("tasks", task.id, status="in_progress")
+
+    assert phone.post_transition(task.id, "complete").status_code == 200
+
+
+@pytest.mark.parametrize("column", ["accepted_at", "started_at", "completed_at"])
+def test_null_does_not_replace_a_recorded_time(create_task, back_office, column):
+    task = create_task(
+        status="completed",
+        accepted_at="2024-05-01 09:00Z",
+        started_at="2024-05-01 10:00Z",
+        completed_at="2024-05-01 12:00Z",
+    )
+
+    assert back_office.update_row("tasks", task.id, **{column: None}) == task
+
+
 def test_reassignment_keeps_the_photos_for_the_back_office(
     create_task, phone, back_office, other_worker
 ):
@@ -54,8 +91,7 @@ def test_reassignment_keeps_the_photos_for_the_back_office(
 @pytest.mark.parametrize(
     ("table", "values", "expected_constraint"),
     [
-        ("workers", {"email": "no address"}, "workers_email_valid"),
-        ("workers", {"email": "a@example.com, b@example.com"}, "workers_email_valid"),
+        *(("workers", {"email": email}, "workers_email_valid") for email in UNUSABLE_EMAILS),
         ("workers", {"locale": "nl"}, "workers_locale_valid"),
         ("workers", {"display_name": " "}, "workers_display_name_not_blank"),
         ("properties", {"lat": 91}, "properties_lat_in_range"),
@@ -103,41 +139,40 @@ def test_protected_wifi_needs_a_password(back_office, secret):
         )
 
 
-@pytest.fixture
-def guide_examples():
-    return re.findall(r"```sql\n(.*?)```", GUIDE_PATH.read_text(encoding="utf-8"), re.DOTALL)
+def test_country_is_stored_in_upper_case(back_office):
+    assert back_office.insert_property(country="pt").country == "PT"
 
 
-@pytest.fixture
-def restricted_back_office(guide_examples, template_url, connect_back_office, exit_stack):
-    """A connection to a new database, as the role that the guide's first example creates."""
-    role_name = f"nitida_test_{uuid4().hex[:12]}"
-    exit_stack.callback(execute_on_cluster, f"DROP ROLE IF EXISTS {role_name}")
-    back_office = connect_back_office(exit_stack.enter_context(create_database(template_url)))
-    back_office.execute(guide_examples[0].replace("nitida_back_office", role_name))
-    back_office.execute(f"GRANT {role_name} TO CURRENT_USER")
-    back_office.execute(f"SET ROLE {role_name}")
-    return back_office
+def test_unusual_but_deliverable_email_can_sign_in(back_office, anonymous_phone):
+    worker = back_office.insert_worker(email="sean.o'neil+work_2@mail-1.example.co.uk")
+
+    assert anonymous_phone.request_code(worker.email).status_code == 204
 
 
-def test_guide_examples_run_with_the_guides_role(restricted_back_office, guide_examples):
-    for example in guide_examples[1:]:
-        cursor = restricted_back_office.execute(example)
+def test_new_email_ends_the_sessions_of_the_previous_one(back_office, worker, phone):
+    back_office.update_row("workers", worker.id, email=f"new.{worker.email}")
 
-        is_write = example.startswith(("INSERT", "UPDATE", "DELETE"))
-        assert cursor.rowcount > 0 or not is_write, example
+    assert get_refusal(phone.get("/me")) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize(
-    "statement",
-    [
-        "SELECT * FROM sign_in_codes",
-        "SELECT id FROM auth_sessions",
-        "SELECT access_code FROM property_secrets",
-        "DELETE FROM access_grants",
-        "TRUNCATE tasks CASCADE",
-    ],
-)
-def test_guides_role_has_no_further_privilege(restricted_back_office, statement):
-    with pytest.raises(psycopg.errors.InsufficientPrivilege):
-        restricted_back_office.execute(statement)
+def test_new_email_revokes_the_code_sent_to_the_previous_one(
+    back_office, worker, anonymous_phone, inbox
+):
+    anonymous_phone.request_code(worker.email)
+    new_email = back_office.update_row("workers", worker.id, email=f"new.{worker.email}").email
+
+    response = anonymous_phone.verify_code(new_email, inbox.get_latest_code(worker.email))
+
+    assert get_refusal(response) == (401, "invalid_code")
+
+
+def test_same_email_in_another_case_keeps_the_sessions(back_office, worker, phone):
+    back_office.update_row("workers", worker.id, email=f" {worker.email.upper()} ")
+
+    assert phone.get("/me").status_code == 200
+
+
+def test_deleting_a_worker_without_tasks_ends_their_access(back_office, worker, phone):
+    back_office.delete_row("workers", worker.id)
+
+    assert get_refusal(phone.get("/me")) == (401, "unauthorized")

@@ -61,3 +61,19 @@ def test_work_begun_before_the_checklist_migration_survives_it(
     assert statuses == {str(task.id): task.status for task in tasks.values()}
     assert phone.get_task(tasks[TaskStatus.COMPLETED].id)["checklist"] == []
     assert phone.post_transition(started_task.id, "complete").status_code == 200
+
+
+def test_database_can_have_another_default_schema(
+    database_url, connect_back_office, start_server, sign_in
+):
+    back_office = connect_back_office(database_url)
+    back_office.execute("CREATE SCHEMA company CREATE TABLE tasks (title text)")
+    database_name = back_office.connection.info.dbname
+    back_office.execute(f"ALTER DATABASE {database_name} SET search_path = company, public")
+
+    run_alembic(database_url, "upgrade", "head")
+
+    worker, site = back_office.insert_worker(), back_office.insert_property()
+    task = back_office.insert_task(worker_id=worker.id, property_id=site.id)
+    phone = sign_in(worker, back_office, server=start_server(database_url=database_url))
+    assert phone.post_transition(task.id, "accept").status_code == 200

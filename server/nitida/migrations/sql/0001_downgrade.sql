@@ -5,4 +5,5 @@ DROP TABLE
 DROP FUNCTION
     publish_session_end, publish_worker_deactivation, publish_task_child_write,
     publish_property_update, end_access_grants, publish_task_cancellation, publish_task_write,
-    normalize_task, notify_property_workers, notify_worker, is_task_synced;
+    revoke_worker_credentials, normalize_property, normalize_task, notify_property_workers,
+    notify_worker, is_task_synced;

@@ -7,8 +7,11 @@ CREATE TABLE workers (
     push_device_ids text[] NOT NULL DEFAULT '{}',
     active boolean NOT NULL DEFAULT true,
     CONSTRAINT workers_display_name_not_blank CHECK (display_name ~ '\S'),
+    -- ASCII only: an invisible character or an accent gives an address that cannot be typed or
+    -- delivered. "=?" would start an RFC 2047 encoded word in a header.
     CONSTRAINT workers_email_valid CHECK (
-        btrim(email) ~ '^[^@]+@[^@]+$' AND btrim(email) !~ '[][\s,;:<>()"\\]|=\?'
+        email ~ '^ *[A-Za-z0-9!#$%&''*+/=?^_`{|}~.-]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)* *$'
+        AND email !~ '=\?'
     ),
     CONSTRAINT workers_locale_valid CHECK (locale IN ('fr', 'en', 'de', 'es', 'it', 'pt'))
 );

@@ -28,7 +28,8 @@ $$;
 CREATE FUNCTION normalize_task() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-    IF TG_OP = 'UPDATE' AND NEW.worker_id <> OLD.worker_id AND OLD.status <> 'completed' THEN
+    IF TG_OP = 'UPDATE' AND NEW.worker_id <> OLD.worker_id
+        AND NOT (OLD.status = 'completed' AND NEW.status = 'completed') THEN
         NEW.status := 'assigned';
     END IF;
     IF TG_OP = 'UPDATE' AND NEW.status = 'assigned'
@@ -37,11 +38,11 @@ BEGIN
     END IF;
 
     NEW.completed_at := CASE WHEN NEW.status = 'completed'
-        THEN coalesce(NEW.completed_at, now()) END;
+        THEN coalesce(NEW.completed_at, OLD.completed_at, now()) END;
     NEW.started_at := CASE WHEN NEW.status IN ('in_progress', 'completed')
-        THEN coalesce(NEW.started_at, NEW.completed_at, now()) END;
+        THEN coalesce(NEW.started_at, OLD.started_at, NEW.completed_at, now()) END;
     NEW.accepted_at := CASE WHEN NEW.status <> 'assigned'
-        THEN coalesce(NEW.accepted_at, NEW.started_at, now()) END;
+        THEN coalesce(NEW.accepted_at, OLD.accepted_at, NEW.started_at, now()) END;
     NEW.assigned_at := least(NEW.assigned_at, NEW.accepted_at);
 
     IF NEW IS DISTINCT FROM OLD THEN
@@ -105,6 +106,16 @@ FOR EACH ROW WHEN (
 CREATE TRIGGER end_access_grants_on_delete AFTER DELETE ON tasks
 FOR EACH ROW EXECUTE FUNCTION end_access_grants();
 
+CREATE FUNCTION normalize_property() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.country := upper(NEW.country COLLATE "C");
+    RETURN NEW;
+END
+$$;
+CREATE TRIGGER normalize_property BEFORE INSERT OR UPDATE ON properties
+FOR EACH ROW EXECUTE FUNCTION normalize_property();
+
 CREATE FUNCTION publish_property_update() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
@@ -139,6 +150,20 @@ END
 $$;
 CREATE TRIGGER publish_worker_deactivation AFTER UPDATE ON workers
 FOR EACH ROW WHEN (OLD.active AND NOT NEW.active) EXECUTE FUNCTION publish_worker_deactivation();
+
+-- The previous address can belong to someone else. The codes go first: that waits for a sign-in
+-- in progress, whose session the second statement then sees.
+CREATE FUNCTION revoke_worker_credentials() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    DELETE FROM sign_in_codes WHERE worker_id = OLD.id;
+    DELETE FROM auth_sessions WHERE worker_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER revoke_worker_credentials AFTER UPDATE ON workers
+FOR EACH ROW WHEN (lower(btrim(NEW.email)) <> lower(btrim(OLD.email)))
+EXECUTE FUNCTION revoke_worker_credentials();
 
 CREATE FUNCTION publish_session_end() RETURNS trigger
 LANGUAGE plpgsql AS $$

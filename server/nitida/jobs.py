@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import UTC
 
+import anyio
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.base import BaseTrigger
 from apscheduler.triggers.cron import CronTrigger
@@ -61,8 +62,9 @@ async def run_jobs(resources: Resources) -> AsyncIterator[None]:
         yield
     finally:
         # APScheduler cancels running jobs. An e-mail cancelled between delivery and commit would
-        # be sent twice, so they get time to finish first.
+        # be sent twice, so they get time to finish first, also inside a cancelled task group.
         scheduler.pause()
         if running_tasks:
-            await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+            with anyio.CancelScope(shield=True):
+                await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
         scheduler.shutdown()

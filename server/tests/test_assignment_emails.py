@@ -14,21 +14,21 @@ from tests.support.servers import run_job, wait_until
 def assign_task(create_task, back_office):
     back_office.execute("DELETE FROM assignment_emails")
 
-    def assign(age_seconds=125, **values):
+    def insert_task(age_seconds=125, **values):
         return create_task(assigned_at=get_utc_now() - timedelta(seconds=age_seconds), **values)
 
-    return assign
+    return insert_task
 
 
 @pytest.fixture
 def send_emails(settings, inbox, worker):
     """Run the job, and return all that the worker has received."""
 
-    def send(process_count=1):
+    def run_email_job(process_count=1):
         run_job(send_assignment_emails, settings, process_count)
         return inbox.get_messages(worker.email)
 
-    return send
+    return run_email_job
 
 
 def test_scheduler_sends_the_email(assign_task, start_server, inbox, worker):
@@ -107,6 +107,17 @@ def test_new_assignee_is_emailed_too(assign_task, send_emails, back_office, work
     assert len(send_emails()) == 1
 
 
+def test_failed_email_waits_for_the_retry_delay(
+    assign_task, send_emails, inbox, worker, monkeypatch
+):
+    monkeypatch.setattr("nitida.tasks.emails.RETRY_DELAY", timedelta(hours=1))
+    assign_task()
+    with inbox.refuse_address(worker.email):
+        send_emails()
+
+    assert send_emails() == []
+
+
 def test_email_is_retried_after_an_smtp_failure(
     assign_task, send_emails, inbox, worker, back_office
 ):
@@ -119,7 +130,7 @@ def test_email_is_retried_after_an_smtp_failure(
     assert len(send_emails()) == 1
 
 
-def test_refused_address_does_not_hold_up_other_workers(
+def test_refused_address_does_not_block_other_workers(
     assign_task, send_emails, inbox, other_worker
 ):
     assign_task(worker_id=other_worker.id)

@@ -9,17 +9,18 @@ from nitida.enums import Locale
 from nitida.localization import load_strings
 from tests.support.inbox import get_text
 from tests.support.phone import get_refusal, get_sorted_statuses, send_concurrently
+from tests.support.servers import bind_free_port
 
 WRONG_CODE = "wrong"
 
 
 @pytest.fixture
 def request_code(create_phone, worker, inbox):
-    def request():
+    def fetch_code():
         create_phone().request_code(worker.email).raise_for_status()
         return inbox.get_latest_code(worker.email)
 
-    return request
+    return fetch_code
 
 
 @pytest.fixture
@@ -174,3 +175,12 @@ def test_code_email_is_in_the_workers_language(request_code, back_office, worker
     assert message["Subject"] == load_strings(locale)["code"]["subject"]
     assert f'lang="{locale}"' in get_text(message, "html")
     assert code in get_text(message, "html")
+
+
+def test_stalled_smtp_server_is_reported(create_phone, start_server, worker, monkeypatch):
+    monkeypatch.setattr("nitida.mail.mailer.INTERACTIVE_TIMEOUT_SECONDS", 0.05)
+    with bind_free_port() as silent_socket:
+        silent_socket.listen()
+        phone = create_phone(server=start_server(smtp_port=silent_socket.getsockname()[1]))
+
+        assert get_refusal(phone.request_code(worker.email)) == (503, "mail_not_sent")

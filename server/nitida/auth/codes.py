@@ -59,15 +59,18 @@ async def send_code(session: AsyncSession, mailer: Mailer, *, email: str, client
     session.add(record)
     await session.commit()
 
+    message = build_code_message(worker, code=code, lifetime=CODE_LIFETIME)
     try:
-        await mailer.send_message(build_code_message(worker, code=code, lifetime=CODE_LIFETIME))
+        await mailer.send_message(message, is_interactive=True)
     except MailNotSentError as error:
         await session.execute(delete(SignInCodeRecord).where(SignInCodeRecord.id == record.id))
         await session.execute(
             delete(SignInAttemptRecord).where(SignInAttemptRecord.id == attempt.id)
         )
         await session.commit()
-        raise ApiError(ErrorCode.MAIL_NOT_SENT, "the SMTP server did not take the code") from error
+        raise ApiError(
+            ErrorCode.MAIL_NOT_SENT, "the SMTP server did not accept the message"
+        ) from error
 
 
 async def consume_code(

@@ -65,13 +65,17 @@ def build_report_message(
     recipient: str,
     locale: Locale,
     worker: WorkerRecord,
-    site: PropertyRecord | None,
+    property_record: PropertyRecord | None,
     photos: list[bytes],
 ) -> EmailMessage:
-    """`site` is None when the back office has deleted the property."""
+    """`property_record` is None when the back office has deleted the property."""
     strings = load_strings(locale)["report"]
-    property_name = site.name if site else str(report.property_id)
-    address = f", {site.address_line}, {site.postcode} {site.city}" if site else ""
+    property_name, address = str(report.property_id), ""
+    if property_record:
+        property_name = property_record.name
+        address = (
+            f", {property_record.address_line}, {property_record.postcode} {property_record.city}"
+        )
     message = build_message(
         "report",
         locale,
@@ -80,7 +84,7 @@ def build_report_message(
             category=strings["categories"][report.category], property=property_name
         ),
         description=report.description,
-        facts=[
+        fields=[
             (strings["category"], strings["categories"][report.category]),
             (strings["property"], property_name + address),
             (strings["worker"], f"{worker.display_name} ({worker.email.strip()})"),

@@ -1,6 +1,6 @@
 """Sends each problem report to the coordinator, with its photos attached."""
 
-from contextlib import suppress
+import logging
 from datetime import timedelta
 
 from anyio import to_thread
@@ -20,6 +20,8 @@ from nitida.models import (
 )
 from nitida.photos.store import PhotoStore
 from nitida.resources import Resources
+
+logger = logging.getLogger(__name__)
 
 # How long a message waits for the photos that the phone announced.
 PHOTO_TIMEOUT = timedelta(minutes=10)
@@ -70,21 +72,34 @@ async def send_report(
     session: AsyncSession, resources: Resources, email: ReportEmailRecord, recipient: str
 ) -> None:
     report = await session.get_one(ProblemReportRecord, email.report_id)
-    message = build_report_message(
-        report,
-        recipient=recipient,
-        locale=resources.settings.coordinator_locale,
-        worker=await session.get_one(WorkerRecord, report.worker_id),
-        site=await session.get(PropertyRecord, report.property_id),
-        photos=await to_thread.run_sync(read_photos, resources.photo_store, report),
-    )
-    await resources.mailer.send_message(message)
+    worker = await session.get_one(WorkerRecord, report.worker_id)
+    property_record = await session.get(PropertyRecord, report.property_id)
+
+    async def send_with_photos(size: PhotoSize) -> None:
+        message = build_report_message(
+            report,
+            recipient=recipient,
+            locale=resources.settings.coordinator_locale,
+            worker=worker,
+            property_record=property_record,
+            photos=await to_thread.run_sync(read_photos, resources.photo_store, report, size),
+        )
+        await resources.mailer.send_message(message)
+
+    try:
+        await send_with_photos(PhotoSize.FULL)
+    except MailNotSentError as error:
+        if not error.is_size_exceeded:
+            raise
+        await send_with_photos(PhotoSize.THUMBNAIL)
 
 
-def read_photos(store: PhotoStore, report: ProblemReportRecord) -> list[bytes]:
+def read_photos(store: PhotoStore, report: ProblemReportRecord, size: PhotoSize) -> list[bytes]:
+    """Skip unreadable files. The message states how many photos are missing from it."""
     photos = []
     for photo in report.photos:
-        # The message states how many photos are missing from it.
-        with suppress(FileNotFoundError):
-            photos.append(store.get_file_path(photo.storage_path, PhotoSize.FULL).read_bytes())
+        try:
+            photos.append(store.get_file_path(photo.storage_path, size).read_bytes())
+        except OSError as error:
+            logger.error("a photo of report id=%s is unreadable: %s", report.id, error)
     return photos

@@ -1,9 +1,13 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import re
+import sys
+from email.utils import getaddresses
 from pathlib import Path
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, Literal, NoReturn, Self, TypeVar
 
 from pydantic import (
+    AfterValidator,
     Field,
     HttpUrl,
     SecretStr,
@@ -16,8 +20,24 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nitida.enums import Locale
 
-# `name@host` or `Display Name <name@host>`.
-Mailbox = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\r\n]+@[^\r\n]+$")]
+ADDRESS_PATTERN = re.compile(r"[!-~]+@[\w-]+(\.[\w-]+)*", re.ASCII)
+# A host name, an IPv4 address or an IPv6 address.
+HOST_PATTERN = re.compile(r"[\w-]+(\.[\w-]+)*\.?|[0-9a-fA-F]*:[0-9a-fA-F]*:[0-9a-fA-F:.]*")
+# With `--workers`, uvicorn stops at this exit code. After any other it restarts the worker.
+STARTUP_FAILURE_EXIT_CODE = 3
+
+
+def check_mailbox(value: str) -> str:
+    if not all(ADDRESS_PATTERN.fullmatch(address) for _, address in getaddresses([value])):
+        raise ValueError('expected name@host or "Display Name" <name@host>, with an ASCII address')
+    return value
+
+
+Mailbox = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, pattern=r"^[^\r\n]+$"),
+    AfterValidator(check_mailbox),
+]
 
 
 class DatabaseSettings(BaseSettings):
@@ -51,14 +71,29 @@ class Settings(DatabaseSettings):
     email_poll_seconds: float = Field(default=10, gt=0)
     heartbeat_seconds: float = Field(default=60, gt=0)
 
+    @field_validator("smtp_host")
+    @classmethod
+    def check_smtp_host(cls, value: str) -> str:
+        if not HOST_PATTERN.fullmatch(value):
+            raise ValueError("expected a host name or an IP address, without a scheme or port")
+        return value
+
     @model_validator(mode="after")
     def check_smtp_credentials(self) -> Self:
         if (self.smtp_username is None) != (self.smtp_password is None):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        password = self.smtp_password.get_secret_value() if self.smtp_password else ""
+        if not f"{self.smtp_username}{password}".isascii():
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be ASCII, as smtplib requires")
         return self
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def exit_with_settings_errors(*lines: str) -> NoReturn:
+    print("Invalid settings:", *lines, sep="\n", file=sys.stderr)
+    raise SystemExit(STARTUP_FAILURE_EXIT_CODE)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
@@ -70,4 +105,4 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             f"{''.join(map(str, issue['loc'])).upper() or 'environment'}: {issue['msg']}"
             for issue in error.errors()
         ]
-        raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+        exit_with_settings_errors(*lines)

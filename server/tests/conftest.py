@@ -1,13 +1,10 @@
 """Most tests share one database and one server, and stay apart by creating their own rows."""
 
 from contextlib import ExitStack, closing
-from datetime import timedelta
 from functools import partial
 
 import pytest
 
-from nitida.auth.tokens import Identity, encode_token
-from nitida.clock import get_utc_now
 from nitida.settings import Settings
 from tests.support.back_office import BackOffice
 from tests.support.databases import create_database, run_alembic
@@ -15,7 +12,7 @@ from tests.support.images import create_jpeg
 from tests.support.inbox import run_inbox
 from tests.support.phone import Phone
 from tests.support.sample_requests import SampleRequests
-from tests.support.servers import run_server
+from tests.support.servers import build_settings, run_server
 
 
 @pytest.fixture(scope="session")
@@ -34,18 +31,9 @@ def inbox():
 @pytest.fixture(scope="session")
 def settings(template_url, inbox, tmp_path_factory):
     with create_database(template_url) as url:
-        yield Settings(
-            database_url=url,
-            database_pool_size=5,
-            jwt_secret="a-secret-of-at-least-32-characters",
-            photo_directory=tmp_path_factory.mktemp("photos"),
-            public_url="https://nitida.example.com",
-            mail_from="Nitida <nitida@example.com>",
-            smtp_host="127.0.0.1",
-            smtp_port=inbox.port,
-            smtp_security="none",
-            coordinator_email="coordinator@example.com",
-            email_poll_seconds=86400,
+        photo_directory = tmp_path_factory.mktemp("photos")
+        yield build_settings(
+            url, photo_directory, inbox.port, database_pool_size=5, email_poll_seconds=86400
         )
 
 
@@ -80,34 +68,29 @@ def start_server(override_settings, exit_stack):
 
 @pytest.fixture
 def connect_back_office(settings, exit_stack):
-    def connect(database_url=None):
+    def open_connection(database_url=None):
         url = database_url or settings.database_url.get_secret_value()
         return exit_stack.enter_context(closing(BackOffice(url)))
 
-    return connect
+    return open_connection
 
 
 @pytest.fixture
 def create_phone(server, exit_stack):
-    def create(token=None, server=server):
+    def open_client(token=None, server=server):
         return exit_stack.enter_context(Phone(server, token))
 
-    return create
+    return open_client
 
 
 @pytest.fixture
 def sign_in(back_office, settings, create_phone):
     """Return a phone with a new session for the worker."""
 
-    def create(worker, back_office=back_office, **phone_options):
-        expires_at = get_utc_now() + timedelta(days=1)
-        session = back_office.insert_row(
-            "auth_sessions", worker_id=worker.id, expires_at=expires_at
-        )
-        token = encode_token(Identity(worker.id, session.id), settings, expires_at=expires_at)
-        return create_phone(token, **phone_options)
+    def create_signed_in_phone(worker, back_office=back_office, **phone_options):
+        return create_phone(back_office.create_token(worker, settings), **phone_options)
 
-    return create
+    return create_signed_in_phone
 
 
 @pytest.fixture

@@ -4,27 +4,21 @@ import subprocess
 import sys
 
 import pytest
+from pydantic import ValidationError
 
 from nitida.api import create_api
+from nitida.resources import create_resources
 from nitida.settings import Settings, load_settings
 from tests.support.databases import SERVER_DIRECTORY, create_database
 from tests.support.openapi import DOCUMENT
 from tests.support.phone import get_refusal, receive_close_code
+from tests.support.processes import build_environment
 from tests.support.servers import WAIT_TIMEOUT_SECONDS, Server, bind_free_port
 
 
 @pytest.fixture
 def environment(settings):
-    return {
-        "DATABASE_URL": settings.database_url.get_secret_value(),
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "PHOTO_DIRECTORY": str(settings.photo_directory),
-        "PUBLIC_URL": str(settings.public_url),
-        "MAIL_FROM": settings.mail_from,
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_PORT": str(settings.smtp_port),
-        "SMTP_SECURITY": "none",
-    }
+    return build_environment(settings)
 
 
 def test_committed_openapi_document_is_current():
@@ -41,16 +35,57 @@ def test_committed_openapi_document_is_current():
         ("SMTP_SECURITY", "ssl3"),
         ("SMTP_PASSWORD", "without-username"),
         ("MAIL_FROM", "nobody"),
+        ("MAIL_FROM", "Casas do Rio, Lda <nitida@example.com>"),
+        ("COORDINATOR_EMAIL", "ana@example.com; luca@example.com"),
+        ("COORDINATOR_EMAIL", "inês@example.com"),
+        ("SMTP_HOST", "smtp://mail.example.com:587"),
     ],
 )
-def test_invalid_setting_is_named_without_its_value(environment, monkeypatch, name, value):
+def test_invalid_setting_is_named_without_its_value(environment, monkeypatch, capsys, name, value):
     for variable in (environment | {name: value}).items():
         monkeypatch.setenv(*variable)
 
-    with pytest.raises(SystemExit, match=name) as failure:
+    with pytest.raises(SystemExit):
         load_settings(Settings)
 
-    assert not value or value not in str(failure.value)
+    output = capsys.readouterr().err
+    assert name in output
+    assert not value or value not in output
+
+
+def test_invalid_setting_stops_a_server_with_several_workers(environment, exit_stack):
+    arguments = ["--factory", "nitida.app:create_app", "--workers", "2", "--port", "0"]
+    process = subprocess.Popen(
+        [sys.executable, "-m", "uvicorn", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment | {"JWT_SECRET": ""},
+        stderr=subprocess.PIPE,
+        text=True,
+    )
+    exit_stack.callback(process.terminate)
+
+    _, log = process.communicate(timeout=4 * WAIT_TIMEOUT_SECONDS)
+
+    assert "JWT_SECRET" in log
+
+
+def test_smtp_password_that_smtplib_cannot_encode_is_refused(override_settings):
+    with pytest.raises(ValidationError, match="SMTP_PASSWORD must be ASCII"):
+        override_settings(smtp_username="nitida", smtp_password="sécurité")
+
+
+@pytest.mark.parametrize("mailbox", ['"Casas do Rio, Lda" <a@example.com>', "Inês <a@example.com>"])
+def test_sender_can_have_a_display_name(override_settings, mailbox):
+    assert override_settings(mail_from=mailbox).mail_from == mailbox
+
+
+def test_unusable_photo_directory_is_named(override_settings, tmp_path, capsys):
+    (tmp_path / "file").touch()
+
+    with pytest.raises(SystemExit):
+        create_resources(override_settings(photo_directory=tmp_path / "file" / "photos"))
+
+    assert "PHOTO_DIRECTORY" in capsys.readouterr().err
 
 
 def test_unexpected_exception_gives_a_json_error(phone, monkeypatch):

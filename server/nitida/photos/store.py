@@ -13,6 +13,7 @@ from anyio import to_thread
 from nitida.enums import PhotoSize
 from nitida.errors import ApiError, ErrorCode
 from nitida.photos.images import ImageProcessor, NormalizedImage
+from nitida.settings import exit_with_settings_errors
 
 logger = logging.getLogger(__name__)
 
@@ -43,9 +44,12 @@ def sync_directory(directory: Path) -> None:
 
 class PhotoStore:
     def __init__(self, directory: Path, image_processor: ImageProcessor) -> None:
-        directory.mkdir(parents=True, exist_ok=True)
+        try:
+            directory.mkdir(parents=True, exist_ok=True)
+        except OSError as error:
+            exit_with_settings_errors(f"PHOTO_DIRECTORY: {error}")
         if not os.access(directory, os.W_OK):
-            raise PermissionError(f"PHOTO_DIRECTORY={directory} is not writable")
+            exit_with_settings_errors(f"PHOTO_DIRECTORY: {directory} is not writable")
         self._directory = directory.resolve()
         self._image_processor = image_processor
 

@@ -1,4 +1,4 @@
-"""Jobs that retire old rows. Reads check expiry themselves, so a late run changes no answer."""
+"""Jobs that expire old rows. Reads check expiry themselves, so a late run changes no answer."""
 
 from datetime import timedelta
 

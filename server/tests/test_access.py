@@ -59,7 +59,7 @@ def test_access_writes_a_four_hour_grant(phone, task, back_office):
 
 
 @pytest.mark.parametrize(
-    ("distance_m", "accuracy_m", "expected_refusal"),
+    ("distance_m", "accuracy_m", "expected_outcome"),
     [
         (199.99, 0, (200, None)),
         (200.01, 0, (403, "too_far")),
@@ -68,12 +68,12 @@ def test_access_writes_a_four_hour_grant(phone, task, back_office):
         (0, 100.01, (403, "location_imprecise")),
     ],
 )
-def test_access_boundaries(phone, task, distance_m, accuracy_m, expected_refusal):
+def test_access_boundaries(phone, task, distance_m, accuracy_m, expected_outcome):
     response = phone.request_access(
         task.id, lat=get_lat_at_distance(distance_m), accuracyM=accuracy_m
     )
 
-    assert get_refusal(response) == expected_refusal
+    assert get_refusal(response) == expected_outcome
 
 
 def test_refusal_gives_the_distance_and_no_grant(phone, task, back_office):

@@ -1,4 +1,4 @@
-"""Every operation in `openapi.json`, called by its owner, a stranger and another worker."""
+"""Every operation in `openapi.json`, called by its owner, anonymously and by another worker."""
 
 import logging
 

@@ -11,7 +11,7 @@ from tests.support.phone import get_refusal
 
 @pytest.fixture
 def task(create_task, phone):
-    """An accepted task whose photos do not stand in the way of completion."""
+    """An accepted task whose photos do not block completion."""
     task = create_task(status="accepted", accepted_at=get_utc_now() - timedelta(hours=1))
     phone.upload_required_photos(task.id)
     return task

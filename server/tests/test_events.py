@@ -1,4 +1,5 @@
 import json
+from uuid import uuid4
 
 import pytest
 
@@ -6,8 +7,23 @@ from tests.support.phone import receive_close_code, receive_event
 
 
 @pytest.fixture
-def subscribe(phone, exit_stack):
-    return lambda phone=phone: exit_stack.enter_context(phone.subscribe())
+def subscribe(phone, exit_stack, back_office, worker, other_worker):
+    sockets = []
+
+    def open_subscription(phone=phone):
+        """Read every socket up to a marker, since earlier writes' events can be in transit."""
+        sockets.append(exit_stack.enter_context(phone.subscribe()))
+        marker_id = str(uuid4())
+        for worker_id in (worker.id, other_worker.id):
+            back_office.execute(
+                "SELECT notify_worker(%s, 'task_updated', %s)", worker_id, marker_id
+            )
+        for socket in sockets:
+            while receive_event(socket).get("taskId") != marker_id:
+                pass
+        return sockets[-1]
+
+    return open_subscription
 
 
 def build_event(event_type, task):

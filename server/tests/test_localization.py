@@ -32,7 +32,7 @@ def test_locale_is_negotiated(header, expected_locale):
     assert negotiate_locale(header) == expected_locale
 
 
-def test_link_page_hands_over_in_the_browsers_language(anonymous_phone):
+def test_link_page_links_to_the_app_in_the_browsers_language(anonymous_phone):
     task_id = uuid4()
 
     page = anonymous_phone.get(f"/open/tasks/{task_id}", headers={"Accept-Language": "de"}).text

@@ -16,12 +16,12 @@ TLS_OPTION_BY_SECURITY = {"starttls": "tls_context", "tls": "implicit_tls_contex
 
 @pytest.fixture
 def send_message(override_settings):
-    def send(**overrides):
+    def deliver_message(**overrides):
         message = EmailMessage()
         message["To"] = RECIPIENT
         asyncio.run(Mailer(override_settings(**overrides)).send_message(message))
 
-    return send
+    return deliver_message
 
 
 @pytest.fixture
@@ -31,13 +31,13 @@ def authority():
 
 @pytest.fixture
 def start_tls_inbox(authority, exit_stack):
-    def start(security, **smtp_options):
+    def start_inbox(security, **smtp_options):
         context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
         authority.issue_cert("127.0.0.1").configure_cert(context)
         options = {TLS_OPTION_BY_SECURITY[security]: context, **smtp_options}
         return exit_stack.enter_context(run_inbox(**options))
 
-    return start
+    return start_inbox
 
 
 @pytest.fixture

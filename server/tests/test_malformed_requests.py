@@ -11,10 +11,13 @@ MALFORMED_VALUES = [
     *(0, -1, 1.5, 5e-324, 1e308, 2**31, 10**400, float("nan"), float("-inf")),
     *("", " ", "\0", "a\0b@example.com", "\ud800", "🗝", "İ@example.com", "x" * 5000),
     *("a@example.com\r\nBcc: b@example.com", "'; DROP TABLE tasks; --", "%s {0} %(a)s", "../x"),
-    *("0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59.999999-23:59", "0000-01-01T00:00:00Z"),
+    "0000-01-01T00:00:00Z",
     *("2024-02-30T00:00:00Z", "2024-01-01T00:00:00", "2024-01-01T00:00:00+23:59", "infinity"),
     *("00000000-0000-0000-0000-000000000000", "9" * 16 + "_" + "f" * 32),
 ]
+
+EXTREME_TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59.999999-23:59"]
+TIME_INPUT_NAMES = {"at", "takenAt", "reportedAt"}
 
 MULTIPART_TYPE = "multipart/form-data; boundary=b"
 MALFORMED_BODIES = [
@@ -43,10 +46,10 @@ def list_input_names(operation):
     return [parameter["name"] for parameter in operation.get("parameters", [])] + body_names
 
 
-@pytest.mark.parametrize(
-    ("operation_name", "input_name"),
-    [(name, field) for name in OPERATIONS for field in list_input_names(OPERATIONS[name])],
-)
+INPUTS = [(name, field) for name in OPERATIONS for field in list_input_names(OPERATIONS[name])]
+
+
+@pytest.mark.parametrize(("operation_name", "input_name"), INPUTS)
 def test_malformed_value_is_handled(sample_requests, phone, operation_name, input_name):
     for value in MALFORMED_VALUES:
         response = sample_requests.send_request(phone, operation_name, **{input_name: value})
@@ -54,6 +57,25 @@ def test_malformed_value_is_handled(sample_requests, phone, operation_name, inpu
         assert response.status_code < 500, ascii(value)
         if response.is_error:
             ErrorBody.model_validate(response.json())
+
+
+# Each case has rows of its own: after one success, a status or a limit would refuse the next value
+# before it reached the database.
+@pytest.mark.parametrize("value", EXTREME_TIMES)
+@pytest.mark.parametrize(
+    ("operation_name", "input_name"), [pair for pair in INPUTS if pair[1] in TIME_INPUT_NAMES]
+)
+def test_extreme_time_is_accepted(sample_requests, phone, operation_name, input_name, value):
+    response = sample_requests.send_request(phone, operation_name, **{input_name: value})
+
+    assert response.is_success, response.text
+
+
+@pytest.mark.parametrize("code", ["", "\0", "🗝", "x" * 64], ids=ascii)
+def test_malformed_code_is_compared_and_refused(anonymous_phone, worker, code):
+    anonymous_phone.request_code(worker.email).raise_for_status()
+
+    assert get_refusal(anonymous_phone.verify_code(worker.email, code)) == (401, "invalid_code")
 
 
 @pytest.mark.parametrize(

@@ -31,14 +31,14 @@ def list_files(tmp_path):
 def remove_orphans_after(override_settings, tmp_path, back_office):
     settings = override_settings(photo_directory=tmp_path)
 
-    def remove(days):
+    def run_orphan_job(days):
         run_job(remove_orphaned_files, settings)
         back_office.execute(
             "UPDATE orphaned_files SET detected_at = now() - %s", timedelta(days=days)
         )
         run_job(remove_orphaned_files, settings, process_count=2)
 
-    return remove
+    return run_orphan_job
 
 
 @pytest.mark.parametrize(("days", "expected_file_count"), [(29, 2), (30, 0)])

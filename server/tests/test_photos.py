@@ -23,7 +23,7 @@ def count_new_files(settings):
 
 @pytest.fixture
 def insert_photo_rows(back_office, task):
-    def insert(row_count, *, worker_id=task.worker_id):
+    def insert_rows(row_count, *, worker_id=task.worker_id):
         back_office.execute(
             """
             INSERT INTO task_photos
@@ -33,7 +33,7 @@ def insert_photo_rows(back_office, task):
             *(task.id, worker_id, row_count),
         )
 
-    return insert
+    return insert_rows
 
 
 def test_upload_stores_a_record_and_its_file(phone, task, back_office, settings):
@@ -59,7 +59,7 @@ def test_photo_is_served_in_both_sizes(phone, task, query, expected_size):
 
 
 @pytest.mark.parametrize(
-    ("status", "expected_refusal"),
+    ("status", "expected_outcome"),
     [
         ("assigned", (409, "wrong_task_status")),
         ("accepted", (201, None)),
@@ -67,8 +67,8 @@ def test_photo_is_served_in_both_sizes(phone, task, query, expected_size):
         ("completed", (409, "wrong_task_status")),
     ],
 )
-def test_upload_depends_on_the_status(phone, create_task, status, expected_refusal):
-    assert get_refusal(phone.upload_photo(create_task(status=status).id)) == expected_refusal
+def test_upload_depends_on_the_status(phone, create_task, status, expected_outcome):
+    assert get_refusal(phone.upload_photo(create_task(status=status).id)) == expected_outcome
 
 
 def test_concurrent_repeats_store_one_photo(phone, task, count_new_files):
@@ -116,12 +116,17 @@ def test_limit_is_per_kind(phone, task, insert_photo_rows):
     assert phone.upload_photo(task.id, "after").status_code == 201
 
 
-def test_previous_workers_photos_are_hidden_and_uncounted(
+def test_previous_workers_photos_are_hidden(phone, task, insert_photo_rows, other_worker):
+    insert_photo_rows(1, worker_id=other_worker.id)
+
+    assert phone.get_task(task.id)["photos"] == []
+
+
+def test_previous_workers_photos_do_not_count_toward_the_limit(
     phone, task, insert_photo_rows, other_worker
 ):
     insert_photo_rows(30, worker_id=other_worker.id)
 
-    assert phone.get_task(task.id)["photos"] == []
     assert phone.upload_photo(task.id).status_code == 201
 
 
@@ -154,7 +159,7 @@ def test_photo_cannot_be_deleted_after_completion(phone, task):
 
 
 @pytest.mark.parametrize(
-    ("byte_count", "expected_refusal"),
+    ("byte_count", "expected_outcome"),
     [
         (0, (422, "photo_empty")),
         (MAX_FILE_BYTES, (422, "photo_invalid")),
@@ -162,8 +167,8 @@ def test_photo_cannot_be_deleted_after_completion(phone, task):
         (MAX_FILE_BYTES * 2, (413, "photo_too_large")),
     ],
 )
-def test_unusable_file_is_refused_by_name(phone, task, byte_count, expected_refusal):
-    assert get_refusal(phone.upload_photo(task.id, content=bytes(byte_count))) == expected_refusal
+def test_unusable_file_is_refused_by_name(phone, task, byte_count, expected_outcome):
+    assert get_refusal(phone.upload_photo(task.id, content=bytes(byte_count))) == expected_outcome
 
 
 def test_full_disk_leaves_no_record_and_no_file(phone, task, count_new_files, monkeypatch):

@@ -5,7 +5,7 @@ from tests.support.phone import get_refusal
 
 @pytest.fixture
 def insert_attempts(back_office):
-    def insert(row_count, *, email, client_key, kind="code_request", age="1 minute"):
+    def insert_rows(row_count, *, email, client_key, kind="code_request", age="1 minute"):
         back_office.execute(
             """
             INSERT INTO sign_in_attempts (kind, email, client_key, created_at)
@@ -14,7 +14,7 @@ def insert_attempts(back_office):
             *(kind, email, client_key, age, row_count),
         )
 
-    return insert
+    return insert_rows
 
 
 @pytest.fixture
@@ -44,7 +44,7 @@ def test_signing_in_resets_the_resend_interval(anonymous_phone, worker, inbox):
     assert anonymous_phone.request_code(worker.email).status_code == 204
 
 
-def test_stranger_at_the_pair_limit_does_not_lock_the_worker_out(
+def test_other_client_at_the_pair_limit_does_not_lock_the_worker_out(
     anonymous_phone, create_phone, worker, insert_attempts, client_key
 ):
     insert_attempts(5, email=worker.email, client_key=client_key)
@@ -53,7 +53,7 @@ def test_stranger_at_the_pair_limit_does_not_lock_the_worker_out(
     assert create_phone().request_code(worker.email).status_code == 204
 
 
-def test_stranger_at_the_verification_limit_cannot_use_up_a_code(
+def test_other_client_at_the_verification_limit_cannot_use_up_a_code(
     anonymous_phone, create_phone, worker, inbox, insert_attempts, client_key
 ):
     insert_attempts(15, email=worker.email, client_key=client_key, kind="verification")

@@ -46,3 +46,21 @@ def test_expired_grant_becomes_inactive_and_remains(
 
     grants = [back_office.select_row("access_grants", task_id=task.id) for task in tasks]
     assert [grant.active for grant in grants] == [False, True]
+
+
+def test_only_attempts_outside_the_rate_window_are_deleted(settings, back_office, worker):
+    def insert_attempt(age):
+        return back_office.insert_row(
+            "sign_in_attempts",
+            kind="code_request",
+            email=worker.email,
+            client_key="192.0.2.1",
+            created_at=get_utc_now() - age,
+        )
+
+    insert_attempt(timedelta(minutes=65))
+    current_row = insert_attempt(timedelta(minutes=55))
+
+    run_job(delete_expired_rows, settings)
+
+    assert back_office.select_rows("sign_in_attempts", email=worker.email) == [current_row]

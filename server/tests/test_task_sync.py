@@ -152,14 +152,14 @@ def test_transaction_that_commits_late_is_not_missed(
 
 @pytest.fixture
 def restore_database(settings, exit_stack):
-    def restore():
+    def restore_dump():
         url = exit_stack.enter_context(create_database())
         dump = subprocess.check_output(["pg_dump", settings.database_url.get_secret_value()])
         psql_command = ["psql", "--no-psqlrc", "--set=ON_ERROR_STOP=1", url]
         subprocess.run(psql_command, input=dump, check=True, stdout=subprocess.DEVNULL)
         return url
 
-    return restore
+    return restore_dump
 
 
 def test_sync_continues_after_a_dump_and_restore(

@@ -39,20 +39,24 @@ async def grant_access(
     task = await lock_task(session, worker_id=worker_id, task_id=task_id)
     await require_status(session, task, WORKING_STATUSES)
 
-    site = await session.get_one(PropertyRecord, task.property_id)
-    distance_m = compute_distance_m(Coordinates(fix.lat, fix.lng), Coordinates(site.lat, site.lng))
+    property_record = await session.get_one(PropertyRecord, task.property_id)
+    distance_m = compute_distance_m(
+        Coordinates(fix.lat, fix.lng), Coordinates(property_record.lat, property_record.lng)
+    )
     if not is_within_access_radius(distance_m, fix.accuracy_m):
         raise build_refusal(distance_m, fix.accuracy_m)
 
-    secret = await session.get(PropertySecretRecord, site.id)
+    secret = await session.get(PropertySecretRecord, property_record.id)
     if secret is None:
-        raise ApiError(ErrorCode.SECRET_NOT_FOUND, f"property_id={site.id} has no secret on file")
+        raise ApiError(
+            ErrorCode.SECRET_NOT_FOUND, f"property_id={property_record.id} has no secret on file"
+        )
 
     granted_at = get_utc_now()
     grant = AccessGrantRecord(
         task_id=task_id,
         worker_id=worker_id,
-        property_id=site.id,
+        property_id=property_record.id,
         lat=fix.lat,
         lng=fix.lng,
         accuracy_m=fix.accuracy_m,

@@ -32,7 +32,7 @@ class RateLimit:
     is_per_client: bool = False
 
 
-# The limits per address and client pair are the lowest, so that one stranger cannot use up a
+# The limits per address and client pair are the lowest, so that one client cannot exhaust a
 # worker's allowance. The limits per client leave room for a whole team on one office network.
 RATE_LIMITS = {
     AttemptKind.CODE_REQUEST: (

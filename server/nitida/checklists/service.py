@@ -86,7 +86,7 @@ async def render_reference_photo(
     has_task_at_property = exists().where(
         TaskRecord.property_id == ChecklistItemRecord.property_id, TaskRecord.worker_id == worker_id
     )
-    async with image_processor.buffer_slots:
+    async with image_processor.buffer_semaphore:
         content = await session.scalar(
             select(ChecklistItemRecord.reference_photo).where(
                 ChecklistItemRecord.id == item_id, has_task_at_property

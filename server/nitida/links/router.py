@@ -17,7 +17,7 @@ PAGE_HEADERS = {
 
 @router.get("/open/tasks/{task_id}")
 async def open_task(task_id: UUID, accept_language: Annotated[str, Header()] = "") -> HTMLResponse:
-    """Hand over to the app. The page is public, so it reads nothing from the database."""
+    """Redirect to the app. The page is public, so it reads nothing from the database."""
     page = render_template(
         "open_task.html", negotiate_locale(accept_language), app_url=build_app_url(task_id)
     )

@@ -46,7 +46,7 @@ class ImageProcessor:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(MAX_CONCURRENT_DECODES, thread_name_prefix="images")
         # Held by a caller for as long as it keeps a whole source image in memory.
-        self.buffer_slots = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
+        self.buffer_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
 
     async def normalize_image(self, file: BinaryIO) -> NormalizedImage:
         loop = asyncio.get_running_loop()

@@ -74,7 +74,7 @@ async def send_batch(session: AsyncSession, resources: Resources, worker_id: UUI
         .order_by(TaskRecord.window_start, TaskRecord.id)
     )
     rows = result.all()
-    is_in_batch = AssignmentEmailRecord.id.in_([row[0] for row in rows])
+    is_in_batch = AssignmentEmailRecord.id.in_([email_id for email_id, *_ in rows])
     # A task that was reassigned away and back has two rows.
     links_by_task_id = {
         task_id: TaskLink(name, city, build_task_url(resources.settings, task_id))

@@ -139,12 +139,12 @@ export function createTaskCache({
     const fetched = await queryClient.fetchQuery({
       queryKey: LIST_QUERY_KEY,
       queryFn: () => fetchTaskList(api, crashReports, previous),
+      structuralSharing: false,
     });
     if (isStopped) {
       return;
     }
-    // The query cache's copy keeps the identity of unchanged tasks.
-    list = queryClient.getQueryData<TaskList>(LIST_QUERY_KEY) ?? fetched;
+    list = fetched;
     confirmations = confirmations.slice(includedCount);
     const changes = (previous ? getTaskChanges(previous, list) : []).filter(
       ({ task }) => !omittedTaskIds.includes(task.id),

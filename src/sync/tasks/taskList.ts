@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { hasErrorCode } from '../../api/errors';
 import type { Task } from '../../api/generated';
 import { isValidTask, type WorkerApi } from '../../api/workerApi';
@@ -34,7 +35,11 @@ export async function fetchTaskList(
     return previous;
   }
   const rows = response.tasks ?? [];
-  const tasks = rows.filter(isValidTask);
+  const previousById = new Map(previous?.tasks.map(task => [task.id, task]));
+  // An unchanged task keeps its identity, also when its index in the list changes.
+  const tasks = rows
+    .filter(isValidTask)
+    .map(task => replaceEqualDeep(previousById.get(task.id), task));
   const cancelledTaskIds = response.cancelledTaskIds ?? [];
   const malformedIds = rows.flatMap(row =>
     isValidTask(row) ? [] : [row.malformedTaskId],

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getBlockReason } from '../../../src/sync/queue/actionOrder';
 import { getPhotoFileName } from '../../../src/sync/photos/photoFileNames';
-import { readAuditLog } from '../support/auditLog';
+import { readAuditLog, readLastTick } from '../support/auditLog';
 import type { LogEntry, Scenario } from './scenario';
 
 type AuditRows = Awaited<ReturnType<typeof readAuditLog>>;
@@ -17,7 +17,7 @@ async function hasRow({ backend }: Scenario, table: string, id: string) {
 }
 
 /** `laterEntries` are the entries of the same task that follow `entry`. */
-async function isEntrySettled(
+async function isEntryResolved(
   scenario: Scenario,
   entry: LogEntry,
   laterEntries: LogEntry[],
@@ -53,14 +53,12 @@ async function isEntrySettled(
     case 'tick': {
       // A reassignment clears the ticks that had arrived.
       const wasReset = audit.some(row => row.event === 'assigned');
-      const item = phone
-        .findTask(entry.taskId)
-        ?.checklist.find(({ id }) => id === entry.id);
       return (
         wasRefused ||
         wasReset ||
         isSupersededBy('tick') ||
-        Boolean(item?.checkedAt) === entry.checked
+        (await readLastTick(scenario.backend, entry.taskId, entry.id)) ===
+          entry.checked
       );
     }
   }
@@ -73,10 +71,10 @@ async function findTaskViolations(scenario: Scenario, taskId: string) {
 
   for (const [index, entry] of entries.entries()) {
     if (
-      !(await isEntrySettled(scenario, entry, entries.slice(index + 1), audit))
+      !(await isEntryResolved(scenario, entry, entries.slice(index + 1), audit))
     ) {
       violations.push(
-        `unsettled entry=${JSON.stringify(entry)} audit=${audit.map(row => row.event)}`,
+        `unresolved entry=${JSON.stringify(entry)} audit=${audit.map(row => row.event)}`,
       );
     }
   }

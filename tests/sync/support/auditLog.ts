@@ -1,6 +1,6 @@
 import type { Backend } from '../../../dev/backend/backend';
 
-/** Makes the test database record each status change, photo and report, in commit order for each task. */
+/** Makes the test database record each status change, photo and report in commit order, and the last tick of each item. */
 export async function installAuditLog({ backOffice }: Backend) {
   await backOffice.runQuery(`DO $block$ BEGIN
     CREATE TABLE audit_log (index serial, task_id uuid, event text, record_id uuid);
@@ -21,6 +21,18 @@ export async function installAuditLog({ backOffice }: Backend) {
     END $$;
     CREATE TRIGGER audit_insert AFTER INSERT ON task_photos FOR EACH ROW EXECUTE FUNCTION audit_insert('photo');
     CREATE TRIGGER audit_insert AFTER INSERT ON problem_reports FOR EACH ROW EXECUTE FUNCTION audit_insert('report');
+
+    CREATE TABLE last_ticks (task_id uuid, item_id uuid, checked boolean, PRIMARY KEY (task_id, item_id));
+    CREATE FUNCTION audit_tick() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      INSERT INTO last_ticks
+        VALUES (coalesce(NEW.task_id, OLD.task_id), coalesce(NEW.item_id, OLD.item_id), TG_OP = 'INSERT')
+        ON CONFLICT (task_id, item_id) DO UPDATE SET checked = excluded.checked;
+      RETURN NULL;
+    END $$;
+    -- The depth excludes the deletions that a cancellation or a reassignment causes.
+    CREATE TRIGGER audit_tick AFTER INSERT OR DELETE ON checklist_ticks FOR EACH ROW
+      WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION audit_tick();
   END $block$`);
 }
 
@@ -29,4 +41,16 @@ export function readAuditLog({ backOffice }: Backend, taskId: string) {
     'SELECT event, record_id FROM audit_log WHERE task_id = $1 ORDER BY index',
     [taskId],
   );
+}
+
+export async function readLastTick(
+  { backOffice }: Backend,
+  taskId: string,
+  itemId: string,
+) {
+  const [row] = await backOffice.runQuery<{ checked: boolean }>(
+    'SELECT checked FROM last_ticks WHERE task_id = $1 AND item_id = $2',
+    [taskId, itemId],
+  );
+  return row?.checked ?? false;
 }

@@ -22,7 +22,12 @@ import { createBufferedEmitter } from './bufferedEmitter';
 const TASK_CHANNEL_ID = 'tasks';
 
 const notificationDataSchema = z.object({
-  type: z.enum(['task_assigned', 'task_updated', 'task_cancelled']),
+  type: z.enum([
+    'task_assigned',
+    'task_updated',
+    'task_cancelled',
+    'task_batch',
+  ]),
   taskId: z.string(),
   /** Unique per display, unlike the notification id, which is reused. */
   displayId: z.string(),

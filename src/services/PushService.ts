@@ -2,7 +2,8 @@ import type { ForegroundServiceText } from './BackgroundService';
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface PushPayload {
-  type: 'task_assigned' | 'task_updated' | 'task_cancelled';
+  /** The server never sends "task_batch": it is a notification of several tasks, with the earliest one's id. */
+  type: 'task_assigned' | 'task_updated' | 'task_cancelled' | 'task_batch';
   taskId: string;
 }
 

@@ -101,10 +101,17 @@ export async function loadWorkerSession(
   const notifier = createTaskNotifier(core);
   let subscriptions: Unsubscribe[] = [];
 
+  // The OS suspends the process when a background fetch ends, and no later fetch repeats a change.
+  async function synchronize(): Promise<void> {
+    await core.synchronize();
+    await notifier.waitUntilIdle();
+  }
+
   return {
     ...core,
     site,
     notifier,
+    synchronize,
 
     start() {
       core.replay.start();
@@ -114,7 +121,7 @@ export async function loadWorkerSession(
         .register({
           getToken: options.token.getToken,
           recordDevice: () => recordDevice(core),
-          synchronize: core.synchronize,
+          synchronize,
           ...createServiceTextSource(core.i18n),
         })
         .catch(createErrorHandler(crashReports, 'register_push'));

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../context/SessionContext';
 import { getTaskTab } from '../../domain/taskTabs';
 import { useTaskOpener } from '../../hooks/useTaskOpener';
+import type { PushPayload } from '../../services/PushService';
 import type { TaskAlert } from '../../sync/push/taskAlert';
 import { parseTaskLink } from '../../sync/push/taskLinks';
 import { NotificationBanner } from './NotificationBanner';
@@ -17,10 +18,19 @@ export function NotificationHost(): ReactElement | null {
   const { isTaskOpen, openTab, openTask } = useTaskOpener();
   const alert = useStore(notifier.banners, alerts => alerts[0]);
 
-  useEffect(
-    () => services.push.onOpen(({ taskId }) => openTask(taskId)),
-    [openTask, services],
+  const openPayload = useCallback(
+    ({ type, taskId }: PushPayload) => {
+      if (type !== 'task_batch') {
+        return openTask(taskId);
+      }
+      const task = tasks.getState().tasksById.get(taskId);
+      const tab = task && getTaskTab(task, clock.getTime());
+      openTab(tab === 'upcoming' ? 'Upcoming' : 'Today');
+    },
+    [clock, openTab, openTask, tasks],
   );
+
+  useEffect(() => services.push.onOpen(openPayload), [openPayload, services]);
 
   useEffect(
     () =>
@@ -43,20 +53,11 @@ export function NotificationHost(): ReactElement | null {
     }
   }, [alert, isRedundant, notifier]);
 
-  function openAlert({ id, payload, statusByTaskId }: TaskAlert): void {
+  function openAlert({ id, payload }: TaskAlert): void {
     notifier.dismissBanner(id);
     if (payload) {
-      openTask(payload.taskId);
-      return;
+      openPayload(payload);
     }
-    const hasTaskToday = tasks
-      .getState()
-      .tasks.some(
-        task =>
-          task.id in statusByTaskId &&
-          getTaskTab(task, clock.getTime()) === 'today',
-      );
-    openTab(hasTaskToday ? 'Today' : 'Upcoming');
   }
 
   if (!alert || isRedundant) {

@@ -32,6 +32,8 @@ export interface NotificationTray {
   withdrawAlert(alertId: string): Promise<void>;
   withdrawStaleAlerts(tasksById: ReadonlyMap<string, AlertTask>): Promise<void>;
   clear(): Promise<void>;
+  /** Resolves once every earlier call has taken effect. */
+  waitUntilIdle: () => Promise<void>;
 }
 
 export function createNotificationTray({
@@ -80,6 +82,8 @@ export function createNotificationTray({
           }
         }
       }),
+
+    waitUntilIdle: () => runExclusively(() => Promise.resolve()),
 
     clear: () =>
       runOperation(async () => {

@@ -42,7 +42,15 @@ function listPropertyNames(tasks: AlertTask[]): string {
     : listedNames;
 }
 
-/** The lock screen shows the text, so it has only property names and times. */
+function findEarliestTask(tasks: AlertTask[]): AlertTask {
+  return tasks.reduce((earliest, task) =>
+    Date.parse(task.windowStart) < Date.parse(earliest.windowStart)
+      ? task
+      : earliest,
+  );
+}
+
+/** `tasks` must not be empty. The lock screen shows the text, so it has only property names and times. */
 export function createTaskAlert(
   { i18n, services }: Pick<DeviceContext, 'i18n' | 'services'>,
   type: ChangeType,
@@ -56,14 +64,15 @@ export function createTaskAlert(
       tasks.map(({ id, status }) => [id, status]),
     ),
   };
-  const [task] = tasks;
-  if (!task || tasks.length > 1) {
+  const task = findEarliestTask(tasks);
+  if (tasks.length > 1) {
     return {
       ...common,
-      id: `batch/${type}`,
+      // With the type alone, a batch would replace an earlier one that is still unread.
+      id: `batch/${type}/${task.id}`,
       title: t(`batch.${type}`, { total: tasks.length }),
       body: listPropertyNames(tasks),
-      payload: null,
+      payload: isRemoval(type) ? null : { type: 'task_batch', taskId: task.id },
     };
   }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createNotifierFixture } from '../../../tests/push/notifierFixture';
 import { createTask } from '../../../tests/support/taskFactory';
 import { BATCH_INTERVAL_MS } from './taskNotifier';
@@ -44,6 +45,19 @@ describe('in the background', () => {
     expect(device.getState().notificationLog).toEqual([]);
   });
 
+  it('displays the notification before a background fetch ends', async () => {
+    const { getSession, getTitles, server } = await createNotifierFixture();
+    const { notifications, push } = getSession().services;
+    const { displayNotification } = notifications;
+    notifications.displayNotification = notification =>
+      setImmediate().then(() => displayNotification(notification));
+    server.tasks = [createTask()];
+
+    await push.getRegistration().synchronize();
+
+    expect(getTitles()).toEqual([NEW_TASK_TITLE]);
+  });
+
   it('notifies while the disk is full', async () => {
     const { addTasks, device, getTitles } = await createNotifierFixture();
     device.setState({ isDiskFull: true });
@@ -73,6 +87,16 @@ describe('grouping', () => {
     await addTasks(createTask({ property: { name: 'Casa da Ribeira' } }));
 
     expect(getTitles()).toEqual(['New task: Casa da Ribeira', NEW_TASK_TITLE]);
+  });
+
+  it('keeps an earlier batch beside a later one', async () => {
+    const { addTasks, getTitles } = await createNotifierFixture();
+    await addTasks(createTask(), createTask(), createTask());
+    setTime(Date.now() + BATCH_INTERVAL_MS);
+
+    await addTasks(createTask(), createTask());
+
+    expect(getTitles()).toEqual(['2 new tasks', '3 new tasks']);
   });
 
   it('gives one notification for an edit of several tasks', async () => {

@@ -19,6 +19,8 @@ export interface TaskNotifier {
   /** The alerts that arrived while the app was active, oldest first. */
   banners: ReadonlyStore<TaskAlert[]>;
   dismissBanner: (alertId: string) => void;
+  /** Resolves once the OS has the notifications of every change so far. */
+  waitUntilIdle: () => Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -105,6 +107,7 @@ export function createTaskNotifier(core: SessionCore): TaskNotifier {
   return {
     banners,
     dismissBanner,
+    waitUntilIdle: tray.waitUntilIdle,
     stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       removeBanners(() => true);

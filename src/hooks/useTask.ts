@@ -1,5 +1,5 @@
 import { type InfiniteData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Task, TaskHistoryPage } from '../api/generated';
 import { useSession } from '../context/SessionContext';
@@ -13,7 +13,7 @@ export type TaskResult =
   | { status: 'loading' }
   /** The task is not on the phone and the server is unreachable. */
   | { status: 'unavailable'; retry: () => void }
-  /** `hasNotice` is true when the task left the list, which shows its own toast. */
+  /** `hasNotice` is true when the task left the list after mount, which shows its own toast. */
   | { status: 'removed'; reason: RemovalReason; hasNotice: boolean };
 
 /** Finds a task in the list, then in the loaded history, then on the server. */
@@ -24,9 +24,16 @@ export function useTask(taskId: string): TaskResult {
     state.removedTaskIds.has(taskId),
   );
 
+  // A removal from before the mount may be outdated, and its toast long gone.
+  const [isRemovalOld, setIsRemovalOld] = useState(hasLeftList);
+  if (isRemovalOld && !hasLeftList) {
+    setIsRemovalOld(false);
+  }
+  const hasNotice = hasLeftList && !isRemovalOld;
+
   const query = useQuery<Task | null>({
     queryKey: ['task', taskId],
-    enabled: !listedTask && !hasLeftList,
+    enabled: !listedTask && !hasNotice,
     gcTime: 0,
     staleTime: Infinity,
     initialData: () =>
@@ -47,11 +54,11 @@ export function useTask(taskId: string): TaskResult {
   if (listedTask) {
     return { status: 'ready', task: listedTask };
   }
-  if (hasLeftList || fetchedTask === null) {
+  if (hasNotice || fetchedTask === null || (hasLeftList && query.isError)) {
     return {
       status: 'removed',
       reason: cache.getRemovalReason(taskId),
-      hasNotice: hasLeftList,
+      hasNotice,
     };
   }
   if (fetchedTask) {

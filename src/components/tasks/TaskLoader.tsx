@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToastStore } from '../../context/ToastContext';
 import { useTask } from '../../hooks/useTask';
-import { useToast } from '../../hooks/useToast';
 import { useAppNavigation, type AppNavigation } from '../../navigation/hooks';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { Screen } from '../ui';
@@ -38,7 +38,7 @@ export function TaskLoader({
   children,
 }: TaskLoaderProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const { showToast } = useToast();
+  const toastStore = useToastStore();
   const navigation = useAppNavigation();
   const result = useTask(taskId);
   const isRemoved = result.status === 'removed';
@@ -46,13 +46,17 @@ export function TaskLoader({
     isRemoved && !result.hasNotice ? t(`removal.${result.reason}`) : null;
 
   useEffect(() => {
-    if (removalMessage !== null) {
+    const { toasts, showToast } = toastStore.getState();
+    if (
+      removalMessage !== null &&
+      !toasts.some(({ message }) => message === removalMessage)
+    ) {
       showToast({ message: removalMessage, icon: 'calendar-remove' });
     }
     if (isRemoved) {
       closeTaskScreens(navigation, taskId);
     }
-  }, [isRemoved, navigation, removalMessage, showToast, taskId]);
+  }, [isRemoved, navigation, removalMessage, taskId, toastStore]);
 
   if (result.status === 'ready') {
     return children(result.task);

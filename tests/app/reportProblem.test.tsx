@@ -85,6 +85,28 @@ describe('the draft', () => {
     expect(screen.getByLabelText('Problem photo 1')).toBeOnTheScreen();
   });
 
+  it('is marked as not sent on its task', async () => {
+    await renderReportScreen();
+    await fillForm();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+  });
+
+  it('is offered again before Complete is confirmed', async () => {
+    await renderReportScreen();
+    await fillForm();
+    await pressButton('Back');
+    await pressButton('Complete');
+
+    await pressButton(/Not sent yet/);
+
+    expect(screen.getByLabelText('Describe it')).toHaveDisplayValue(
+      'Loose tap',
+    );
+  });
+
   it('loses a photo that is deleted in the viewer', async () => {
     await renderReportScreen();
     await pressButton('Take photo');

@@ -6,9 +6,11 @@ import {
   getUncheckedRequiredItems,
   PHOTO_KINDS,
 } from '../../domain/completion';
+import { useHasReportDraft } from '../../hooks/useHasReportDraft';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
+import { ReportProblemRow } from './ReportProblemRow';
 
 interface CheckRowProps {
   label: string;
@@ -42,6 +44,7 @@ function CheckRow({ label, value, isMet, onFix }: CheckRowProps): ReactElement {
 export function CompletionChecks({ task }: { task: TaskView }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useAppNavigation();
+  const hasDraft = useHasReportDraft(task.id);
   const requiredItems = task.checklist.filter(item => item.required);
   const uncheckedItems = getUncheckedRequiredItems(task.checklist);
 
@@ -76,6 +79,7 @@ export function CompletionChecks({ task }: { task: TaskView }): ReactElement {
             onFix={openChecklist}
           />
         )}
+        {hasDraft && <ReportProblemRow taskId={task.id} />}
       </ListGroup>
       {uncheckedItems.length > 0 && (
         <>

@@ -17,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { MAX_REPORT_DESCRIPTION_LENGTH } from '../../domain/limits';
+import { useHasReportDraft } from '../../hooks/useHasReportDraft';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { useAppNavigation } from '../../navigation/hooks';
 import { CategoryPicker } from './CategoryPicker';
@@ -37,7 +38,7 @@ export function ReportFormView({
   const navigation = useAppNavigation();
   const form = useReportForm(taskId);
   const capture = usePhotoCapture(source => drafts.addPhotos(taskId, source));
-  const hasDraft = useStore(drafts, state => taskId in state);
+  const hasDraft = useHasReportDraft(taskId);
   const isListed = useStore(tasks, state => state.tasksById.has(taskId));
   const [isDiscarding, setIsDiscarding] = useState(false);
   const scrollView = useRef<ScrollView>(null);

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
 import type { Preferences } from '../sync/preferences';
-import { useToast } from './useToast';
+import { useSaveErrorHandler } from './useSaveErrorHandler';
 
 interface PreferencesBinding {
   preferences: Preferences;
@@ -10,20 +10,14 @@ interface PreferencesBinding {
 }
 
 export function usePreferences(): PreferencesBinding {
-  const { preferences, services, i18n } = useRuntime();
-  const { showToast } = useToast();
+  const { preferences } = useRuntime();
+  const handleSaveError = useSaveErrorHandler('save_preferences');
   return {
     preferences: useStore(preferences),
     updatePreferences(changes) {
       preferences
         .update(current => ({ ...current, ...changes }))
-        .catch((error: unknown) => {
-          services.crashReports.reportError(error, 'save_preferences');
-          showToast({
-            message: i18n.t('saveFailed'),
-            icon: 'alert-circle-outline',
-          });
-        });
+        .catch(handleSaveError);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const DOUBLE_TAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface TapGuard {
   isGuarded: boolean;

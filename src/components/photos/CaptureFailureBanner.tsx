@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/RuntimeContext';
 import type { CaptureFailure } from '../../hooks/usePhotoCapture';
-import { createErrorHandler } from '../../sync/errorReporting';
+import { useSiteLinks } from '../../hooks/useSiteLinks';
 import { Banner } from '../ui';
 
 interface CaptureFailureBannerProps {
@@ -16,7 +15,7 @@ export function CaptureFailureBanner({
   onDismiss,
 }: CaptureFailureBannerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { links, crashReports } = useServices();
+  const { openAppSettings } = useSiteLinks();
   const message =
     reason === 'permission_denied' || reason === 'failed'
       ? t(`captureFailure.${reason}.${source}`)
@@ -24,9 +23,7 @@ export function CaptureFailureBanner({
 
   function openSettings(): void {
     onDismiss();
-    links
-      .openAppSettings()
-      .catch(createErrorHandler(crashReports, 'open_app_settings'));
+    openAppSettings();
   }
 
   return reason === 'permission_denied' ? (

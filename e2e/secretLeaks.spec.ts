@@ -10,6 +10,7 @@ function findSecrets(text: string): string[] {
 }
 
 // The page cannot reach the query cache; tests/app/secretLeaks.test.tsx searches it.
+// Crash reports go to a stand-in here; tests/app/sentryLeaks.test.tsx runs the real SDK.
 test('secrets that were on screen are found nowhere else', async ({
   page,
   phone,

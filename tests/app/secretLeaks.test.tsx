@@ -1,31 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { inspect } from 'node:util';
 import { pressButton } from '../support/interactions';
 import {
   ACCESS_ROUTE,
   createGrantResponse,
+  findRenderedSecrets,
+  findSecrets,
   openAccessSheet,
   renderTaskScreen,
   SECRETS,
 } from '../support/site';
-
-function findSecrets(value: unknown): string[] {
-  const text = inspect(value, {
-    depth: null,
-    maxArrayLength: null,
-    maxStringLength: null,
-  });
-  return Object.values(SECRETS).filter(secret => text.includes(secret));
-}
-
-function findRenderedSecrets(): string[] {
-  const hostNodes = screen.root.findAll(node => typeof node.type === 'string');
-  return findSecrets(
-    hostNodes.flatMap(node =>
-      Object.values(node.props).filter(value => typeof value === 'string'),
-    ),
-  );
-}
 
 async function showAllSecrets() {
   const app = await renderTaskScreen();

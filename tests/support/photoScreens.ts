@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/query-core';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { PhotoKind, Task } from '../../src/api/generated';
 import { pressButton } from './interactions';
@@ -6,9 +5,6 @@ import { renderApp } from './renderApp';
 import { createRefusal } from './scriptedServer';
 import { createTask } from './taskFactory';
 import { openTask } from './taskScreens';
-
-// By default a query notifies from a timer, which fires after act() has returned.
-notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 export const UPLOAD_ROUTE = 'POST /tasks/:id/photos';
 

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/query-core';
 import { act, configure, render } from '@testing-library/react-native';
 import { createDevice } from '../../dev/standIns/device';
 import type { DeviceState } from '../../dev/standIns/deviceState';
@@ -24,6 +25,9 @@ interface RenderAppOptions {
 
 // The default of 1 s is too short for `findBy` queries on a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+// By default a query notifies from a timer, which fires after act() has returned.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 const runtimes: Runtime[] = [];
 

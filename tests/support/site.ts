@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { inspect } from 'node:util';
 import type { DeviceState } from '../../dev/standIns/deviceState';
 import type { AccessDetails, Task } from '../../src/api/generated';
+import type { Services } from '../../src/services/Services';
 import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { createScriptedServer } from './scriptedServer';
@@ -18,6 +20,24 @@ export const SECRETS = {
   wifiPassword: 'tejo-azul-1755',
 };
 
+export function findSecrets(value: unknown): string[] {
+  const text = inspect(value, {
+    depth: null,
+    maxArrayLength: null,
+    maxStringLength: null,
+  });
+  return Object.values(SECRETS).filter(secret => text.includes(secret));
+}
+
+export function findRenderedSecrets(): string[] {
+  const hostNodes = screen.root.findAll(node => typeof node.type === 'string');
+  return findSecrets(
+    hostNodes.flatMap(node =>
+      Object.values(node.props).filter(value => typeof value === 'string'),
+    ),
+  );
+}
+
 export function createGrantResponse(overrides: Partial<AccessDetails> = {}) {
   const expiresAt = new Date(Date.now() + GRANT_LIFETIME_MS).toISOString();
   return {
@@ -33,12 +53,16 @@ export function createSiteServer(tasks: Task[]) {
 }
 
 /** Renders the app on the screen of an accepted task, 50 m from its property, with fake timers. */
-export async function renderTaskScreen(deviceState: Partial<DeviceState> = {}) {
+export async function renderTaskScreen(
+  deviceState: Partial<DeviceState> = {},
+  services: Partial<Services> = {},
+) {
   setLocalTime('2027-08-14T11:24');
   const task = createTask({ status: 'accepted' });
   const app = await renderApp({
     server: createSiteServer([task]),
     deviceState,
+    services,
   });
   await openTask();
   return app;

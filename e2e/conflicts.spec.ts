@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   openPhotoScreen,
   openSyncStatus,
-  openTaskDetail,
   takePhotos,
 } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 test('an offline Start of a task that was moved is undone and explained', async ({
   page,
@@ -15,7 +14,7 @@ test('an offline Start of a task that was moved is undone and explained', async 
 }) => {
   const task = await createTask({ status: 'accepted' });
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await phone.setDeviceState({ network: 'airplane' });
   await getButton(page, 'Start').click();
   await getButton(page, 'Complete').waitFor();

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, getTimeFromNow, test } from './support/fixtures';
+import { getButton } from './support/site';
 
 const EMPTY_LIST_TEXT = 'No tasks yet – new ones arrive by notification';
 const NEW_TASK_TITLE = 'New task: Alfama River Loft';
 
 function getBanner(page: Page) {
   return page.getByTestId('notification-banner');
-}
-
-function getAcceptButton(page: Page) {
-  return page.getByRole('button', { name: 'Accept', exact: true });
 }
 
 test.beforeEach(async ({ page, phone }) => {
@@ -36,10 +33,8 @@ test('acceptance check 1: a plain SQL insert notifies, and the tap opens the ass
   await expect(
     page.getByRole('heading', { name: property.name }),
   ).toBeVisible();
-  await expect(
-    page.getByText('Assigned').filter({ visible: true }).first(),
-  ).toBeVisible();
-  await expect(getAcceptButton(page)).toBeVisible();
+  await expect(page.getByTestId('task-heading')).toContainText('Assigned');
+  await expect(getButton(page, 'Accept')).toBeVisible();
 });
 
 test('a task inserted while the socket is down notifies exactly once afterwards', async ({
@@ -92,7 +87,7 @@ test('the open app shows a banner that opens the task', async ({
 
   await getBanner(page).getByText(NEW_TASK_TITLE).click();
 
-  await expect(getAcceptButton(page)).toBeVisible();
+  await expect(getButton(page, 'Accept')).toBeVisible();
   await expect(getBanner(page)).toBeHidden();
 });
 
@@ -109,6 +104,30 @@ test("the banner of next week's batch opens Upcoming", async ({
   );
 
   await getBanner(page).getByText('2 new tasks').click();
+
+  await expect(
+    page.getByRole('tab', { name: /^Upcoming/, selected: true }),
+  ).toBeVisible();
+});
+
+test("the notification of next week's batch opens Upcoming at cold start", async ({
+  createTask,
+  page,
+  phone,
+}) => {
+  const window = {
+    windowStart: getTimeFromNow(10_000),
+    windowEnd: getTimeFromNow(10_120),
+  };
+  await phone.setDeviceState({ appStatus: 'background', network: 'airplane' });
+  const task = await createTask(window);
+  await createTask(window);
+  await phone.setDeviceState({ network: 'online' });
+  await phone.expectDeviceField('notifications').toHaveLength(1);
+  await expect.poll(() => phone.readAppStorage()).toContain(task.propertyId);
+  await phone.killApp();
+
+  await phone.tapNotification('2 new tasks');
 
   await expect(
     page.getByRole('tab', { name: /^Upcoming/, selected: true }),

@@ -3,12 +3,11 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   openPhotoScreen,
   openSyncStatus,
-  openTaskDetail,
   takePhotos,
 } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 const TASK_COUNT = 5;
 const PHOTOS_PER_KIND = 6;
@@ -41,7 +40,7 @@ function recordConfirmedRequests(page: Page): Map<string, string[]> {
 }
 
 async function startJob(page: Page, taskId: string): Promise<void> {
-  await openTaskDetail(page, taskId);
+  await openTask(page, taskId);
   await getButton(page, 'Accept').click();
   await getButton(page, 'Start').click();
   await getButton(page, 'Complete').waitFor();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { getButton, openPhotoScreen } from './support/photoSteps';
+import { openPhotoScreen } from './support/photoSteps';
+import { getButton } from './support/site';
 
 async function getPhotoWidth(page: Page): Promise<number> {
   const photo = page.getByRole('img', { name: 'Before photo 1' }).first();

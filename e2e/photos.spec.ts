@@ -4,12 +4,12 @@ import type { BackOffice } from '../dev/backend/backOffice';
 import { runPython } from '../dev/backend/python';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   getPhotoSection,
   getThumbnails,
   openPhotoScreen,
   takePhotos,
 } from './support/photoSteps';
+import { getButton } from './support/site';
 
 // 3000 x 2000 px whose left half is red. EXIF orientation 6 turns that half to the top.
 const WRITE_ROTATED_JPEG = `

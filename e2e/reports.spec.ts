@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { BackOffice } from '../dev/backend/backOffice';
 import { expect, test } from './support/fixtures';
-import { getButton, openTaskDetail } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 const DESCRIPTION = "The shower door doesn't close.";
 
@@ -33,14 +33,14 @@ test('a report with photos made offline survives a restart and arrives once', as
 }) => {
   const task = await createTask({ status: 'accepted' });
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await phone.setDeviceState({ network: 'airplane' });
   await fillReport(page, 2);
   await page.getByRole('switch').click();
   await getButton(page, 'Send to coordinator').click();
   await expect(page.getByText('Saved, not sent yet')).toBeVisible();
   await phone.restartApp();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await expect(getButton(page, 'Problem photo 2, Waiting')).toBeVisible();
 
   await phone.setDeviceState({ network: 'online' });
@@ -65,7 +65,7 @@ test('a report is sent after its task was cancelled while the form is open', asy
 }) => {
   const task = await createTask({ status: 'accepted' });
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await fillReport(page, 1);
   await backOffice.cancelTask(task.id);
   await expect(page.getByText('You can still send the report')).toBeVisible();

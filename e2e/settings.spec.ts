@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { getButton } from './support/site';
 
 async function selectGerman(page: Page): Promise<void> {
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await page
     .getByRole('combobox', { name: 'Language' })
     .selectOption({ label: 'Deutsch' });
@@ -31,7 +28,7 @@ test('acceptance check 10: choosing Deutsch translates the app without a restart
   await selectGerman(page);
 
   await expect(page.getByRole('button', { name: 'Abmelden' })).toBeVisible();
-  await clickButton(page, 'Zurück');
+  await getButton(page, 'Zurück').click();
   await expect(page.getByRole('heading', { name: 'Heute' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Demnächst' })).toBeVisible();
   await expect(page.getByText('Zugewiesen')).toBeVisible();
@@ -81,9 +78,9 @@ test('sign-out removes the token and the saved tasks', async ({
   await createTask({ property: { name: 'Casa da Ribeira' } });
   await phone.signIn();
   await expect.poll(() => phone.readAppStorage()).toContain('Casa da Ribeira');
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
 
-  await clickButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
   await confirmSignOut(page);
 
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeEmpty();
@@ -106,9 +103,9 @@ test('sign-out warns about unsent work, which is sent when the worker returns', 
   await acceptButton.waitFor();
   await phone.setDeviceState({ network: 'airplane' });
   await acceptButton.click();
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
 
-  await clickButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
 
   await expect(page.getByRole('dialog')).toContainText(
     "1 item hasn't been sent yet",

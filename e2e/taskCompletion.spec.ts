@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton, openTaskDetail } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 test('acceptance check 3: complete without photos', async ({
   page,
@@ -9,7 +9,7 @@ test('acceptance check 3: complete without photos', async ({
 }) => {
   const task = await createTask({ status: 'in_progress' });
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
 
   await getButton(page, 'Complete').click();
 
@@ -35,7 +35,7 @@ test('acceptance check 4: complete with photos', async ({
   await backOffice.addTaskPhotos(task, 'after');
   const thumbnail = getButton(page, /^Before photo 1/);
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await thumbnail.click();
   await expect(getButton(page, 'Delete photo')).toBeVisible();
   await getButton(page, 'Close').click();
@@ -48,7 +48,7 @@ test('acceptance check 4: complete with photos', async ({
     .toMatchObject({ status: 'completed' });
   await getButton(page, 'Back to my tasks').click();
   await page.getByRole('tab', { name: 'Done' }).click();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await thumbnail.click();
   await expect(getButton(page, 'Close')).toBeVisible();
   await expect(getButton(page, 'Delete photo')).toBeHidden();
@@ -72,7 +72,7 @@ test('a checklist done offline survives a restart and reaches the server with Co
   await backOffice.addTaskPhotos(task, 'before');
   await backOffice.addTaskPhotos(task, 'after');
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await phone.setDeviceState({ network: 'airplane' });
 
   await getButton(page, 'Start').click();
@@ -80,7 +80,7 @@ test('a checklist done offline survives a restart and reaches the server with Co
   await page.getByRole('checkbox', { name: 'Empty the fridge' }).click();
   await expect(page.getByText('1 of 3 done')).toBeVisible();
   await phone.restartApp();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await getButton(page, 'Complete').click();
   await getButton(page, /^Check under the beds/).click();
   await page.getByRole('checkbox', { name: 'Check under the beds' }).click();

@@ -1,5 +1,5 @@
 import { expect, getTimeFromNow, test } from './support/fixtures';
-import { getButton, openTaskDetail } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 const ACCEPT_BUTTON = 'Accept Alfama River Loft';
 const DAY_MINUTES = 24 * 60;
@@ -60,7 +60,7 @@ test('a task that is cancelled while open closes its screens and says so', async
 }) => {
   const task = await createTask({ status: 'in_progress' });
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await getButton(page, 'Complete').click();
   await getButton(page, 'Confirm').waitFor();
 
@@ -79,7 +79,7 @@ test('a task that is reassigned while open closes its screen and says so', async
   const task = await createTask({ status: 'accepted' });
   const colleague = await backOffice.createWorker();
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await getButton(page, 'Start').waitFor();
 
   await backOffice.reassignTask(task.id, colleague.id);
@@ -120,7 +120,7 @@ test('Done pages through the history to the oldest task, which opens', async ({
       timeout: 500,
     });
   }).toPass({ intervals: [100], timeout: 60_000 });
-  await openTaskDetail(page, oldestTaskId);
+  await openTask(page, oldestTaskId);
 
   await expect(page.getByRole('heading', { name: 'Flat 70' })).toBeVisible();
 });

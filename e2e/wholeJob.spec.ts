@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from './support/fixtures';
-import { getButton, openTaskDetail, takePhotos } from './support/photoSteps';
+import { takePhotos } from './support/photoSteps';
+import { getButton, openTask } from './support/site';
 
 const JPEG_SIGNATURE = 'ffd8ff';
 
@@ -28,7 +29,7 @@ test('a worker does a whole job, from sign-in to completed', async ({
 
   await test.step('accept and start', async () => {
     await getButton(page, 'Accept Alfama River Loft').click();
-    await openTaskDetail(page, task.id);
+    await openTask(page, task.id);
     await getButton(page, 'Start').click();
   });
 

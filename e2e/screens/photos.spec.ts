@@ -1,4 +1,5 @@
-import { getPhotoSection, openTaskDetail } from '../support/photoSteps';
+import { getPhotoSection } from '../support/photoSteps';
+import { openTask } from '../support/site';
 import { test } from './support/fixtures';
 
 const UPLOAD_URL = /tasks\/[^/]+\/photos/;
@@ -13,7 +14,7 @@ test('photo capture', async ({ app, page, phone, createTask, recordState }) => {
     await section.getByRole('button', { name }).click();
   }
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await app.pressButton('photos:addPhotos');
   await recordState('photos-empty', app.getText('photos:hint.before'));
 
@@ -79,7 +80,7 @@ test('30 photos', async ({
   await backOffice.addTaskPhotos(task, 'before', 30);
   await backOffice.addTaskPhotos(task, 'after', 2);
   await phone.signIn();
-  await openTaskDetail(page, task.id);
+  await openTask(page, task.id);
   await app.pressButton('photos:addPhotos');
   await app.waitForThumbnails(32);
   await recordState(

@@ -1,12 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { PhotoKind } from '../../src/api/generated';
-
-export function getButton(
-  scope: Page | Locator,
-  name: string | RegExp,
-): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton, openTask } from './site';
 
 export function getPhotoSection(page: Page, kind: PhotoKind): Locator {
   return page.getByTestId(`photos-${kind}`);
@@ -16,22 +10,11 @@ export function getThumbnails(page: Page, kind: PhotoKind): Locator {
   return getButton(getPhotoSection(page, kind), / photo \d+, /);
 }
 
-export async function openTaskDetail(
-  page: Page,
-  taskId: string,
-): Promise<void> {
-  await page
-    .getByTestId(`task-row-${taskId}`)
-    .getByRole('button')
-    .first()
-    .click();
-}
-
 export async function openPhotoScreen(
   page: Page,
   taskId: string,
 ): Promise<void> {
-  await openTaskDetail(page, taskId);
+  await openTask(page, taskId);
   await getButton(page, 'Add photos').click();
 }
 

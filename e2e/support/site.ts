@@ -1,6 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function getButton(parent: Page | Locator, name: string): Locator {
+export function getButton(
+  parent: Page | Locator,
+  name: string | RegExp,
+): Locator {
   return parent.getByRole('button', { name, exact: true });
 }
 
@@ -19,9 +22,4 @@ export async function openAccess(page: Page): Promise<Locator> {
   const panel = page.getByTestId('access-sheet');
   await panel.waitFor();
   return panel;
-}
-
-export async function closeAccess(panel: Locator): Promise<void> {
-  await getButton(panel, 'Close').click();
-  await panel.waitFor({ state: 'detached' });
 }

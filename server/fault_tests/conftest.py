@@ -13,7 +13,6 @@ from tests.support.processes import run_server_process
 from tests.support.servers import build_settings
 
 PHONE_COUNT = 12
-TASK_COUNT_PER_PHONE = 40
 
 
 @pytest.fixture(scope="session")
@@ -79,21 +78,14 @@ def sign_in(server, back_office, settings):
 
 
 @pytest.fixture
-def load(sign_in, back_office, site):
+def load(sign_in, back_office, site, settings):
     """Running phones, each of which has completed a task already."""
     item_ids = [
         back_office.insert_checklist_item(property_id=site.id, required=True).id for _ in range(2)
     ]
-    assignments = []
-    for _ in range(PHONE_COUNT):
-        worker = back_office.insert_worker()
-        task_ids = [
-            back_office.insert_task(worker_id=worker.id, property_id=site.id).id
-            for _ in range(TASK_COUNT_PER_PHONE)
-        ]
-        assignments.append(Assignment(sign_in(worker), task_ids, item_ids))
-
-    load = Load(assignments)
+    workers = [back_office.insert_worker() for _ in range(PHONE_COUNT)]
+    assignments = [Assignment(sign_in(worker), worker.id, site.id, item_ids) for worker in workers]
+    load = Load(settings.database_url.get_secret_value(), assignments)
     try:
         load.wait_for_progress()
         yield load

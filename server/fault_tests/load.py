@@ -4,10 +4,14 @@ import json
 import threading
 import time
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, suppress
 from dataclasses import dataclass, field
+from uuid import UUID
 
 import httpx2
+import psycopg
 
+from tests.support.back_office import BackOffice
 from tests.support.images import create_camera_jpeg
 from tests.support.phone import Phone, get_refusal
 from tests.support.servers import wait_until
@@ -16,6 +20,7 @@ from tests.support.workflow import perform_task
 PHOTO = create_camera_jpeg(800, 600)
 RETRY_DELAY_SECONDS = 0.1
 RECOVERY_TIMEOUT_SECONDS = 90
+MIN_FAILURE_COUNT = 40
 CONNECTION_FAILURE = "connection failure"
 STATUS_BY_ACTION = {"accept": "accepted", "start": "in_progress", "complete": "completed"}
 
@@ -44,17 +49,19 @@ class RetryingPhone(Phone):
 
 @dataclass
 class Assignment:
-    """A worker's phone and tasks, and what the server has acknowledged of the work on them."""
+    """A worker's phone and property, and what the server has acknowledged of the work there."""
 
     phone: RetryingPhone
-    task_ids: list
+    worker_id: UUID
+    property_id: UUID
     item_ids: list
     responses: list = field(default_factory=list)
     completed_task_ids: list = field(default_factory=list)
 
 
 class Load:
-    def __init__(self, assignments):
+    def __init__(self, database_url, assignments):
+        self._database_url = database_url
         self.assignments = assignments
         self._should_stop = threading.Event()
         self._executor = ThreadPoolExecutor(len(assignments))
@@ -62,6 +69,9 @@ class Load:
 
     def list_failures(self):
         return [failure for item in self.assignments for failure in item.phone.failures]
+
+    def wait_for_failures(self):
+        wait_until(lambda: len(self.list_failures()) >= MIN_FAILURE_COUNT)
 
     def wait_for_progress(self):
         """Return once every phone has completed a further task."""
@@ -83,10 +93,16 @@ class Load:
         for future in self._futures:
             future.result()
 
+    def _insert_task(self, assignment):
+        """Return the new task, or None while PostgreSQL is down."""
+        with suppress(psycopg.OperationalError), closing(BackOffice(self._database_url)) as office:
+            return office.insert_task(
+                worker_id=assignment.worker_id, property_id=assignment.property_id
+            )
+
     def _perform_tasks(self, assignment):
-        for task_id in assignment.task_ids:
-            if self._should_stop.is_set():
-                return
+        while not self._should_stop.is_set():
+            task_id = wait_until(lambda: self._insert_task(assignment), RECOVERY_TIMEOUT_SECONDS).id
             for response in perform_task(assignment.phone, task_id, assignment.item_ids, PHOTO):
                 # This answers a repeated transition whose first response was lost.
                 is_repeat = response.status_code == 409 and is_applied_transition(response)

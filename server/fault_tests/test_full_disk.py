@@ -3,7 +3,6 @@ import pytest
 from fault_tests.full_disk import FULL_DISK_FLAG_NAME
 from fault_tests.invariants import assert_full_recovery, list_acknowledged_ids
 from nitida.enums import PhotoSize
-from tests.support.servers import wait_until
 
 
 @pytest.fixture
@@ -14,7 +13,7 @@ def server_factory():
 def test_full_disk_loses_nothing_and_leaves_no_partial_file(load, settings, back_office):
     flag_path = settings.photo_directory / FULL_DISK_FLAG_NAME
     flag_path.touch()
-    wait_until(lambda: all(assignment.phone.failures for assignment in load.assignments))
+    load.wait_for_failures()
     flag_path.unlink()
 
     assert_full_recovery(load, back_office)

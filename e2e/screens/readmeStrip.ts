@@ -8,6 +8,8 @@ import { applyVariant, DARK, LIGHT } from './support/variants';
 const STRIP_STYLE = `
   body { margin: 0; }
   main { display: flex; gap: 28px; width: max-content; padding: 1px; }
+  figure { position: relative; display: flex; margin: 0; }
+  figure::after { content: ''; position: absolute; inset: 12px 140px auto; height: 26px; border-radius: 13px; background: #000; }
   img { border-radius: 36px; box-shadow: 0 0 0 1px #95a1b2; }`;
 
 test('README strip', async ({ app, page, phone, backOffice, createTask }) => {
@@ -15,11 +17,13 @@ test('README strip', async ({ app, page, phone, backOffice, createTask }) => {
   async function capturePhone(variant = LIGHT) {
     await applyVariant(phone, variant);
     const png = await page.screenshot();
-    images.push(`<img src="data:image/png;base64,${png.toString('base64')}">`);
+    images.push(
+      `<figure><img src="data:image/png;base64,${png.toString('base64')}"></figure>`,
+    );
   }
 
   const task = await createStartedTask(createTask, backOffice);
-  await backOffice.addTaskPhotos(task, 'after', 1);
+  await backOffice.addTaskPhotos(task, 'after', 2);
   await createOtherTasks(createTask);
   // The "framed" class gives the app a phone's safe areas.
   await page.evaluate(() => document.body.classList.add('framed'));
@@ -28,7 +32,7 @@ test('README strip', async ({ app, page, phone, backOffice, createTask }) => {
   await capturePhone();
 
   await openTask(page, task.id);
-  await app.waitForThumbnails(5);
+  await app.waitForThumbnails(6);
   await capturePhone();
 
   await app.pressButton('site:openAccess');
@@ -39,7 +43,7 @@ test('README strip', async ({ app, page, phone, backOffice, createTask }) => {
   await app.pressButton('photos:addPhotos');
   await phone.setDeviceState({ isUploadStalled: true, cameraScene: 'tidy' });
   await app.pressButton('photos:source.camera');
-  await app.waitForThumbnails(6);
+  await app.waitForThumbnails(7);
   await page.getByRole('progressbar', { name: 'Sending' }).waitFor();
   await capturePhone();
 

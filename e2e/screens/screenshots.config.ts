@@ -13,6 +13,7 @@ if (!languages.every(isLanguage)) {
 export default defineConfig<CatalogOptions>({
   ...baseConfig,
   testDir: '.',
+  testIgnore: 'support/**',
   outputDir: `../../${baseConfig.outputDir}`,
   globalSetup: '../support/globalSetup.ts',
   projects: [

@@ -42,6 +42,8 @@ const TEXT_STYLES = {
 
 /** Below this window width, divided by the font scale, two labels do not fit side by side. */
 const COMPACT_WIDTH = 340;
+/** Below this one, a long word needs the whole width. */
+const EXTRA_COMPACT_WIDTH = 240;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
@@ -76,6 +78,8 @@ export interface Theme {
   fontScale: number;
   /** True in a narrow window or with large text; stack what is otherwise side by side. */
   isCompact: boolean;
+  /** True for large text in a narrow window; leave out or shrink decorative icons. */
+  isExtraCompact: boolean;
   isMotionReduced: boolean;
 }
 
@@ -117,6 +121,7 @@ export function createTheme(options: ThemeOptions): Theme {
     durationsMs,
     fontScale,
     isCompact: options.windowWidth / fontScale < COMPACT_WIDTH,
+    isExtraCompact: options.windowWidth / fontScale < EXTRA_COMPACT_WIDTH,
     isMotionReduced: options.isMotionReduced,
   };
 }

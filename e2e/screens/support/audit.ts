@@ -21,7 +21,7 @@ const TRANSLATION_KEYS = new Set(
     .filter(key => /[._A-Z]/.test(key)),
 );
 
-async function listAxeViolations(page: Page): Promise<string[]> {
+export async function listAxeViolations(page: Page): Promise<string[]> {
   const builder = new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode();
@@ -38,7 +38,7 @@ async function listAxeViolations(page: Page): Promise<string[]> {
 }
 
 /** Reads the accessibility tree, so that labels are checked too. */
-async function listRawKeys(page: Page): Promise<string[]> {
+export async function listRawKeys(page: Page): Promise<string[]> {
   const snapshot = await page.locator('body').ariaSnapshot();
   const tokens = snapshot.match(/\{\{\w+\}\}|\w+(\.\w+)*/g) ?? [];
   return tokens.filter(
@@ -47,7 +47,7 @@ async function listRawKeys(page: Page): Promise<string[]> {
 }
 
 /** Text that extends beyond the left or right edge of one of its ancestors. */
-function listOverflowingTexts(page: Page): Promise<string[]> {
+export function listOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const texts: string[] = [];
     const walker = document.createTreeWalker(document, NodeFilter.SHOW_TEXT);
@@ -58,7 +58,11 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
         continue;
       }
       range.selectNode(walker.currentNode);
-      const { left, right } = range.getBoundingClientRect();
+      const { left, right, width } = range.getBoundingClientRect();
+      // The text node of a textarea has no box.
+      if (width === 0) {
+        continue;
+      }
       // A space at the end of a wrapped line hangs over the edge.
       const tolerance = parseFloat(getComputedStyle(ancestor).fontSize) / 2;
       for (; ancestor; ancestor = ancestor.parentElement) {
@@ -74,7 +78,30 @@ function listOverflowingTexts(page: Page): Promise<string[]> {
   });
 }
 
-function listSmallTargets(page: Page): Promise<string[]> {
+/** Words that wrap in the middle. Addresses, links and codes may. */
+export function listSplitWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const words: string[] = [];
+    const walker = document.createTreeWalker(document, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    while (walker.nextNode()) {
+      const node = walker.currentNode as Text;
+      for (const match of node.data.matchAll(
+        /(?<!\S)[\p{L}’']+(?=[.,:!?]?(\s|$))/gu,
+      )) {
+        range.setStart(node, match.index);
+        range.setEnd(node, match.index + match[0].length);
+        const lineTops = [...range.getClientRects()].map(({ top }) => top);
+        if (new Set(lineTops).size > 1) {
+          words.push(match[0]);
+        }
+      }
+    }
+    return words;
+  });
+}
+
+export function listSmallTargets(page: Page): Promise<string[]> {
   return page
     .getByRole('button')
     .or(page.getByRole('tab'))
@@ -100,13 +127,16 @@ export async function auditState(phone: Phone, name: string): Promise<void> {
 
   await applyVariant(phone, SMALL_LARGE_TEXT);
   await expectNone('overflow with large text', listOverflowingTexts(page));
+  await expectNone('split words with large text', listSplitWords(page));
 
-  await applyVariant(phone, DARK);
+  // The narrowest common width that keeps the side-by-side layouts.
+  await applyVariant(phone, { ...DARK, width: 360 });
+  await expectNone('split words', listSplitWords(page));
+  await expectNone('overflow', listOverflowingTexts(page));
   await expectNone('dark axe violations', listAxeViolations(page));
 
   await applyVariant(phone, LIGHT);
   await expectNone('light axe violations', listAxeViolations(page));
-  await expectNone('overflow', listOverflowingTexts(page));
   await expectNone('small targets', listSmallTargets(page));
   await expectNone('raw translation keys', listRawKeys(page));
 }

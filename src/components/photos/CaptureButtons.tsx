@@ -42,7 +42,8 @@ export function CaptureButtons({
   );
 }
 
-const useStyles = createStyleHook(({ spacing, isCompact }) => ({
-  buttons: { flexDirection: isCompact ? 'column' : 'row', gap: spacing.sm },
-  button: isCompact ? {} : { flex: 1 },
+const useStyles = createStyleHook(({ spacing }) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The buttons share a line when both labels fit on it.
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 }));

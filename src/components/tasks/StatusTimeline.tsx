@@ -122,7 +122,13 @@ function createHorizontalStyles({
       width: '100%',
       height: borderWidths.thick,
     },
-    texts: { alignItems: 'center', gap: spacing.xs },
+    // The longest status name is slightly wider than a step on a 360-point phone.
+    texts: {
+      alignSelf: 'stretch',
+      alignItems: 'center',
+      gap: spacing.xs,
+      marginHorizontal: -spacing.xs,
+    },
   };
 }
 

@@ -7,6 +7,9 @@ import type { IconName } from './Icon';
 import { LeadingIcon } from './LeadingIcon';
 import { Touchable } from './Touchable';
 
+/** A longer message takes the full width, with the action below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 45;
+
 interface BannerProps {
   message: string;
   icon: IconName;
@@ -23,22 +26,33 @@ export function Banner({
   action,
   isAnnounced = true,
 }: BannerProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones, isCompact, isExtraCompact } = useTheme();
   const styles = useStyles();
   const liveRegionProps = useLiveRegion(isAnnounced ? message : undefined);
+  const isActionInline =
+    !isCompact && message.length <= MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View
       {...liveRegionProps}
-      style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+      style={[
+        styles.banner,
+        isActionInline && styles.row,
+        { backgroundColor: tones[tone].tint },
+      ]}
     >
       <View style={styles.message}>
-        <LeadingIcon textVariant="small" name={icon} size="md" color={tone} />
+        {!isExtraCompact && (
+          <LeadingIcon textVariant="small" name={icon} size="md" color={tone} />
+        )}
         <AppText variant="small" color={tone} style={styles.text}>
           {message}
         </AppText>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, !isActionInline && styles.stackedAction]}
+        >
           <AppText
             variant="smallStrong"
             color={tone}
@@ -52,18 +66,15 @@ export function Banner({
   );
 }
 
-const useStyles = createStyleHook(({ spacing, radii, sizes, isCompact }) => ({
-  banner: {
-    flexDirection: isCompact ? 'column' : 'row',
-    borderRadius: radii.control,
-  },
+const useStyles = createStyleHook(({ spacing, radii, sizes }) => ({
+  banner: { borderRadius: radii.control },
+  row: { flexDirection: 'row', alignItems: 'center' },
   message: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.md,
-    alignSelf: isCompact ? 'stretch' : 'center',
   },
   text: { flex: 1 },
   actionLabel: { textDecorationLine: 'underline' },
@@ -72,7 +83,7 @@ const useStyles = createStyleHook(({ spacing, radii, sizes, isCompact }) => ({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    marginTop: isCompact ? -spacing.lg : 0,
     paddingRight: spacing.lg,
   },
+  stackedAction: { marginTop: -spacing.lg },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import type { ForegroundColor } from './foregroundColor';
 import { Icon, type IconName } from './Icon';
@@ -38,6 +38,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  const { isExtraCompact } = useTheme();
   const styles = useStyles();
   const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   return (
@@ -53,7 +54,9 @@ export function Button({
       ]}
     >
       {isBusy && <Spinner color={color} />}
-      {!isBusy && icon && <Icon name={icon} size="md" color={color} />}
+      {!isBusy && !isExtraCompact && icon && (
+        <Icon name={icon} size="md" color={color} />
+      )}
       <AppText variant="bodyStrong" color={color} isCentered>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ModalFrame } from './ModalFrame';
@@ -30,6 +30,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { isExtraCompact } = useTheme();
   const styles = useStyles();
   return (
     <ModalFrame
@@ -40,7 +41,10 @@ export function ConfirmDialog({
     >
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={isExtraCompact ? 'heading' : 'title'}
+          >
             {title}
           </AppText>
           {message !== undefined && (

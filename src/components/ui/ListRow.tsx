@@ -8,6 +8,9 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
+/** A value this short stays beside its label instead of wrapping under it. */
+const MAX_INLINE_VALUE_LENGTH = 3;
+
 type AccessibilityProps = Pick<
   PressableProps,
   'role' | 'aria-label' | 'aria-checked' | 'accessible' | 'tabIndex' | 'testID'
@@ -49,11 +52,12 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isValueInline = (value?.length ?? 0) <= MAX_INLINE_VALUE_LENGTH;
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
-        <View style={styles.labelAndValue}>
+        <View style={[styles.labelAndValue, !isValueInline && styles.wrapping]}>
           <AppText
             variant={isEmphasized ? 'bodyStrong' : 'body'}
             color={labelColor}
@@ -64,6 +68,7 @@ export function ListRow({
             <AppText
               variant={valueColor === 'primary' ? 'smallStrong' : 'small'}
               color={valueColor}
+              style={isValueInline && styles.inlineValue}
             >
               {value}
             </AppText>
@@ -120,10 +125,11 @@ const useStyles = createStyleHook(({ spacing, sizes, opacities }) => ({
   texts: { flex: 1 },
   labelAndValue: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap' },
+  inlineValue: { flexShrink: 0 },
   disabled: { opacity: opacities.disabled },
 }));

@@ -31,20 +31,24 @@ export function StateMessage({
   children,
   style,
 }: StateMessageProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones, isExtraCompact } = useTheme();
   const styles = useStyles();
   const liveRegionProps = useLiveRegion(title, message);
   return (
     <View style={[styles.container, isFullHeight && styles.fullHeight, style]}>
       <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
         {icon ? (
-          <Icon name={icon} size="xl" color={tone} />
+          <Icon name={icon} size={isExtraCompact ? 'lg' : 'xl'} color={tone} />
         ) : (
           <Spinner size="large" color={tone} />
         )}
       </View>
       <View {...liveRegionProps} style={styles.stack}>
-        <AppText role="heading" variant={titleVariant} isCentered>
+        <AppText
+          role="heading"
+          variant={isExtraCompact ? 'heading' : titleVariant}
+          isCentered
+        >
           {title}
         </AppText>
         {message !== undefined && (
@@ -58,23 +62,25 @@ export function StateMessage({
   );
 }
 
-const useStyles = createStyleHook(({ spacing, sizes, radii }) => ({
-  container: { gap: spacing.lg },
-  fullHeight: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xxl * 2,
-  },
-  circle: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.iconCircle,
-    height: sizes.iconCircle,
-    borderRadius: radii.pill,
-  },
-  stack: { gap: spacing.sm },
-  actions: { gap: spacing.sm, marginTop: spacing.xs },
-}));
+const useStyles = createStyleHook(
+  ({ spacing, sizes, radii, isExtraCompact }) => ({
+    container: { gap: spacing.lg },
+    fullHeight: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      paddingHorizontal: isExtraCompact ? 0 : spacing.lg,
+      paddingTop: spacing.lg,
+      paddingBottom: isExtraCompact ? 0 : spacing.xxl * 2,
+    },
+    circle: {
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: isExtraCompact ? sizes.row : sizes.iconCircle,
+      aspectRatio: 1,
+      borderRadius: radii.pill,
+    },
+    stack: { gap: spacing.sm },
+    actions: { gap: spacing.sm, marginTop: spacing.xs },
+  }),
+);

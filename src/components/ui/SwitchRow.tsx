@@ -20,12 +20,13 @@ export function SwitchRow({
   onValueChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isExtraCompact } = useTheme();
   // Android's thumb is larger than its track, so a white one disappears on a card.
   const hasTintedThumb = value && Platform.OS !== 'ios';
   return (
     <ListRow
       {...rowProps}
+      icon={isExtraCompact ? undefined : rowProps.icon}
       role="none"
       accessible={false}
       tabIndex={-1}

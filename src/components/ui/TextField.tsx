@@ -23,7 +23,7 @@ export function TextField({
   error,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isExtraCompact } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -40,7 +40,9 @@ export function TextField({
           error !== undefined && styles.invalid,
         ]}
       >
-        {icon && <Icon name={icon} size="md" color="textMuted" />}
+        {icon && !isExtraCompact && (
+          <Icon name={icon} size="md" color="textMuted" />
+        )}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}

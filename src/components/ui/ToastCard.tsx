@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getToastText, type Toast } from '../../context/toastStore';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
@@ -17,6 +17,7 @@ interface ToastCardProps {
 
 /** A press dismisses it. The timer runs only while the toast is rendered, so none expires unseen. */
 export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
+  const { isExtraCompact } = useTheme();
   const styles = useStyles();
   const { id, message, detail, icon = 'information-outline', action } = toast;
   const characterCount = getToastText(toast).length;
@@ -33,7 +34,7 @@ export function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
         onPress={() => onDismiss(id)}
         style={styles.message}
       >
-        <Icon name={icon} size="md" color="onToast" />
+        {!isExtraCompact && <Icon name={icon} size="md" color="onToast" />}
         <View style={styles.texts}>
           <AppText variant="smallStrong" color="onToast">
             {message}

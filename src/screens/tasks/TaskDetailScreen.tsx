@@ -21,7 +21,7 @@ const SCROLL_EVENT_INTERVAL_MS = 32;
 
 function TaskDetail({ task }: { task: TaskView }): ReactElement {
   const { t } = useTranslation('tasks');
-  const { typography } = useTheme();
+  const { typography, isCompact } = useTheme();
   const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
   const { property } = task;
   // Once the worker is inside, the checklist and photos matter more than the way there.
@@ -49,8 +49,10 @@ function TaskDetail({ task }: { task: TaskView }): ReactElement {
     >
       <TaskHeading task={task} />
       <FailedItemsBanner count={task.failedCount} />
-      <StatusTimeline task={task} />
+      {/* The compact timeline is tall enough to push the actions off screen. */}
+      {!isCompact && <StatusTimeline task={task} />}
       <SiteActions task={task} />
+      {isCompact && <StatusTimeline task={task} />}
       {task.notes ? (
         <Banner
           icon="message-text-outline"

@@ -3,6 +3,9 @@ import type { NewTask } from '../../../dev/backend/tasks';
 import { installAuditLog, readAuditLog } from './auditLog';
 import { SimulatedPhone } from './SimulatedPhone';
 
+/** Longer than startBackend's own timeout, whose error names the cause. */
+export const BACKEND_START_TIMEOUT_MS = 300_000;
+
 export const COMPLETED_TASK_EVENTS = [
   'accepted',
   'in_progress',
@@ -19,7 +22,7 @@ export function setUpBackend() {
   beforeAll(async () => {
     backend = await startBackend();
     await installAuditLog(backend);
-  });
+  }, BACKEND_START_TIMEOUT_MS);
   afterEach(() => Promise.all(phones.splice(0).map(phone => phone.stop())));
   afterAll(() => backend.stop());
 

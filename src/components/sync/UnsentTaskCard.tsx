@@ -62,7 +62,12 @@ export function UnsentTaskCard({
   const { t } = useTranslation('sync');
   const { cache } = useSession();
   const task = useStore(cache, state => state.tasksById.get(taskId));
-  const { changes, photoGroups, reports } = getUnsentWork(task, actions);
+  const isListLoaded = useStore(cache, state => state.isLoaded);
+  const { changes, photoGroups, reports } = getUnsentWork(
+    task,
+    actions,
+    isListLoaded,
+  );
   const title =
     task?.property.name ??
     actions.find(action => action.propertyName !== '')?.propertyName;

@@ -23,15 +23,18 @@ export interface UnsentWork {
   reports: ReportView[];
 }
 
-/** Arranges one task's pending `actions` for display. `task` is undefined when it left the list. */
+/** Arranges one task's pending `actions` for display. `task` is undefined when it left the list, or until the list is loaded. */
 export function getUnsentWork(
   task: Task | undefined,
   actions: readonly PendingAction[],
+  isListLoaded: boolean,
 ): UnsentWork {
   function getSendStatus(
     action: PendingAction,
   ): Pick<PhotoView, 'uploadState' | 'blockReason'> {
-    const blockReason = getBlockReason(action, task, actions);
+    const reason = getBlockReason(action, task, actions);
+    const blockReason =
+      reason === 'task_removed' && !isListLoaded ? null : reason;
     return { uploadState: blockReason ? 'failed' : 'pending', blockReason };
   }
 
@@ -51,7 +54,10 @@ export function getUnsentWork(
     ).map(([type, group]) => ({
       type,
       count: group.length,
-      isBlocked: type === 'complete' && isCompletionBlocked(task, actions),
+      isBlocked:
+        type === 'complete' &&
+        isListLoaded &&
+        isCompletionBlocked(task, actions),
     })),
     photoGroups: groupItems(
       uploads.filter(

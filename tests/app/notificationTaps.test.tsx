@@ -3,15 +3,9 @@ import { pressButton } from '../support/interactions';
 import { cancelAllTasks } from '../support/photoScreens';
 import { renderApp } from '../support/renderApp';
 import { createTask } from '../support/taskFactory';
-import {
-  advanceTime,
-  createWindow,
-  setLocalTime,
-} from '../support/taskScreens';
+import { advanceTime, createWindow } from '../support/taskScreens';
 
 const TOAST_TIMEOUT_MS = 10_000;
-
-beforeEach(() => setLocalTime('2027-08-14T11:24'));
 
 describe('a link to a task that left the list earlier', () => {
   let app, task;

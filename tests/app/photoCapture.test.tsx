@@ -13,7 +13,12 @@ import {
 } from '../support/photoScreens';
 import { renderApp } from '../support/renderApp';
 import { createTask } from '../support/taskFactory';
-import { createPhoto, openTab, openTask } from '../support/taskScreens';
+import {
+  advanceTime,
+  createPhoto,
+  openTab,
+  openTask,
+} from '../support/taskScreens';
 
 function createPhotos(kind, photoCount) {
   return Array.from({ length: photoCount }, () => createPhoto(kind));
@@ -189,6 +194,7 @@ describe('upload state', () => {
     await setNetwork(app, 'airplane');
     await openTask();
     await screen.findByLabelText("Photo couldn't be loaded");
+    await advanceTime(1_000);
 
     await setNetwork(app, 'online');
 

@@ -9,8 +9,6 @@ import {
 } from '../support/site';
 import { advanceTime } from '../support/taskScreens';
 
-afterEach(() => jest.useRealTimers());
-
 describe('the access sheet', () => {
   it('shows the password only after a press', async () => {
     await renderTaskScreen();

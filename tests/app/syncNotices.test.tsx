@@ -10,17 +10,11 @@ import {
 import { renderApp } from '../support/renderApp';
 import { createRefusal } from '../support/scriptedServer';
 import { createTask } from '../support/taskFactory';
-import {
-  advanceTime,
-  setLocalTime,
-  TRANSITION_ROUTE,
-} from '../support/taskScreens';
+import { advanceTime, TRANSITION_ROUTE } from '../support/taskScreens';
 
 const KILLING_PICKER = {
   services: { photoPicker: { pickPhotos: () => new Promise<never>(() => {}) } },
 };
-
-afterEach(() => jest.useRealTimers());
 
 it('names the property of a cancelled task', async () => {
   await cancelAllTasks(await renderApp({ tasks: [createTask()] }));
@@ -62,7 +56,6 @@ it('holds a notice until the app is active', async () => {
 });
 
 it('shows each of five simultaneous notices', async () => {
-  setLocalTime('2027-08-14T11:24');
   const names = ['Flat A', 'Flat B', 'Flat C', 'Flat D', 'Flat E'];
   const app = await renderApp({
     tasks: names.map(name => createTask({ property: { name } })),

@@ -10,7 +10,6 @@ import {
   openTask,
   pressWhenEnabled,
   advanceTime,
-  setLocalTime,
   TRANSITION_ROUTE,
 } from '../support/taskScreens';
 
@@ -43,8 +42,6 @@ async function reconnectWithRefusedPhoto({ server, session }) {
   server.isReachable = true;
   await act(session.synchronize);
 }
-
-beforeEach(() => setLocalTime('2027-08-14T11:24'));
 
 it('lists unticked required items and keeps Confirm disabled', async () => {
   await renderConfirmScreen({

@@ -18,7 +18,6 @@ const EMPTY_MESSAGE = 'No tasks yet – new ones arrive by notification';
 const ACCEPT_BUTTON = 'Accept Alfama River Loft';
 const MINUTE_MS = 60_000;
 
-beforeEach(() => setLocalTime('2027-08-14T11:24'));
 afterEach(() => jest.restoreAllMocks());
 
 describe('loading', () => {

@@ -13,6 +13,7 @@ import {
   type ScriptedServer,
 } from './scriptedServer';
 import { WORKER } from './taskFactory';
+import { setLocalTime } from './taskScreens';
 
 interface RenderAppOptions {
   tasks?: Task[];
@@ -23,7 +24,7 @@ interface RenderAppOptions {
   isSignedIn?: boolean;
 }
 
-// The default of 1 s is too short for `findBy` queries on a loaded machine.
+// The default of 1 s is shorter than some of the app's timers that `findBy` queries wait for.
 configure({ asyncUtilTimeout: 20_000 });
 
 // By default a query notifies from a timer, which fires after act() has returned.
@@ -38,9 +39,15 @@ async function stopRuntimes(): Promise<void> {
   }
 }
 
-afterEach(() => act(stopRuntimes));
+// With real timers, a toast can expire on a slow machine and lists update outside act().
+beforeEach(() => setLocalTime('2027-08-14T11:24'));
 
-/** Renders the whole app on the real runtime. A signed-in app has finished its first sync. */
+afterEach(async () => {
+  await act(stopRuntimes);
+  jest.useRealTimers();
+});
+
+/** Renders the whole app on the real runtime, with fake timers. A signed-in app has finished its first sync. */
 export async function renderApp({
   tasks,
   server = createScriptedServer(tasks),

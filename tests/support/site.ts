@@ -7,7 +7,7 @@ import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { createScriptedServer } from './scriptedServer';
 import { createTask } from './taskFactory';
-import { advanceTime, openTask, setLocalTime } from './taskScreens';
+import { advanceTime, openTask } from './taskScreens';
 
 /** Longer than the timers with which the sheet opens and closes. */
 export const SHEET_TRANSITION_MS = 500;
@@ -52,12 +52,11 @@ export function createSiteServer(tasks: Task[]) {
   return server;
 }
 
-/** Renders the app on the screen of an accepted task, 50 m from its property, with fake timers. */
+/** Renders the app on the screen of an accepted task, 50 m from its property. */
 export async function renderTaskScreen(
   deviceState: Partial<DeviceState> = {},
   services: Partial<Services> = {},
 ) {
-  setLocalTime('2027-08-14T11:24');
   const task = createTask({ status: 'accepted' });
   const app = await renderApp({
     server: createSiteServer([task]),

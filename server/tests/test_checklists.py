@@ -156,6 +156,13 @@ def test_unusable_reference_photo_is_not_found(phone, task, create_item, content
     assert get_refusal(response) == (404, "photo_not_found")
 
 
+def test_task_in_the_history_gives_no_reference_photo(phone, create_task, create_item):
+    create_task(status="completed", completed_at=get_utc_now() - timedelta(days=8))
+    item = create_item(reference_photo=create_jpeg())
+
+    assert get_refusal(phone.get(f"/checklist-items/{item.id}/photo")) == (404, "photo_not_found")
+
+
 def test_digest_changes_with_the_reference_photo(phone, task, item, back_office):
     digests = set()
     for content in (None, create_jpeg(8, 8), create_jpeg(9, 9)):

@@ -3,7 +3,7 @@ from datetime import datetime
 from io import BytesIO
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, text
+from sqlalchemy import delete, exists, func, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -84,7 +84,10 @@ async def render_reference_photo(
     size: PhotoSize,
 ) -> bytes:
     has_task_at_property = exists().where(
-        TaskRecord.property_id == ChecklistItemRecord.property_id, TaskRecord.worker_id == worker_id
+        TaskRecord.property_id == ChecklistItemRecord.property_id,
+        TaskRecord.worker_id == worker_id,
+        # Older tasks show no reference photo, and searching them slows down as the history grows.
+        func.is_task_synced(TaskRecord.completed_at),
     )
     async with image_processor.buffer_semaphore:
         content = await session.scalar(

@@ -1,3 +1,4 @@
+import { groupItems } from './groupItems';
 import type { Progress } from './taskTabs';
 
 export function getChecklistProgress(
@@ -13,9 +14,7 @@ export function getChecklistProgress(
 export function groupItemsBySection<Item extends { section: string }>(
   items: readonly Item[],
 ): { section: string; items: Item[] }[] {
-  const sections = new Set(items.map(item => item.section));
-  return [...sections].map(section => ({
-    section,
-    items: items.filter(item => item.section === section),
-  }));
+  return [...groupItems(items, item => item.section)].map(
+    ([section, sectionItems]) => ({ section, items: sectionItems }),
+  );
 }

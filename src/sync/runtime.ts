@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import type { Worker } from '../api/generated';
 import { createHttpClient } from '../api/httpClient';
 import { createSignInApi } from '../api/signInApi';
 import type { Services } from '../services/Services';
 import type { Account } from './account/accountRecord';
-import { createSessionToken, type SessionToken } from './account/sessionToken';
+import { createSessionToken } from './account/sessionToken';
 import { createMutex } from './concurrency';
 import { createDeviceContext, type DeviceContext } from './deviceContext';
 import { createErrorHandler } from './errorReporting';
-import type { SessionEndReason } from './sessionCore';
+import type { SessionEndReason, SessionOptions } from './sessionCore';
 import type { ReadonlyStore } from './storage/recordStorage';
 import { loadWorkerSession, type WorkerSession } from './workerSession';
 
@@ -53,13 +52,11 @@ export function createRuntime(services: Services): Runtime {
   }
 
   async function openSession(
-    worker: Worker,
-    token: SessionToken,
+    options: Pick<SessionOptions, 'worker' | 'token' | 'isNewSignIn'>,
   ): Promise<void> {
     const session: WorkerSession = await loadWorkerSession({
+      ...options,
       device,
-      worker,
-      token,
       onUnauthorized: () => void endSession(session, 'expired'),
     });
     state.setState({ status: 'signed_in', session });
@@ -96,7 +93,8 @@ export function createRuntime(services: Services): Runtime {
     await Promise.all([account.load(), preferences.load(), clock.load()]);
     const { worker } = account.getState();
     if (worker) {
-      return openSession(worker, createSessionToken(credentials, worker.id));
+      const token = createSessionToken(credentials, worker.id);
+      return openSession({ worker, token, isNewSignIn: false });
     }
     state.setState({ status: 'signed_out', session: null });
     // On iOS the keychain outlives a reinstall.
@@ -159,7 +157,7 @@ export function createRuntime(services: Services): Runtime {
           codeSentAt: null,
           isSessionExpired: false,
         });
-        await openSession(worker, sessionToken);
+        await openSession({ worker, token: sessionToken, isNewSignIn: true });
       }),
 
     signOut: () => endSession(state.getState().session, 'sign_out'),

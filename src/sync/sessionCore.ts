@@ -72,6 +72,7 @@ export interface SessionOptions {
   device: DeviceContext;
   worker: Worker;
   token: SessionToken;
+  isNewSignIn: boolean;
   onUnauthorized: () => void;
 }
 
@@ -80,6 +81,7 @@ export async function loadSessionCore({
   device,
   worker,
   token,
+  isNewSignIn,
   onUnauthorized,
 }: SessionOptions): Promise<SessionCore> {
   const { services, records, clock } = device;
@@ -131,6 +133,7 @@ export async function loadSessionCore({
     record: listRecord,
     clock,
     crashReports,
+    isNewSignIn,
     onChanges: changes.emit,
     saveRemoval: ({ type, task }) =>
       queue.dropRemovedTask({

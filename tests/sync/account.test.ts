@@ -17,6 +17,18 @@ it('asks for a new sign-in when the token expires, then sends the queue', async 
   expect(await readEvents()).toEqual(COMPLETED_TASK_EVENTS);
 });
 
+it('shows no banner for the tasks assigned while the session was expired', async () => {
+  const { phone, worker, backOffice, expireSessions } = await createFixture();
+  await expireSessions();
+  await phone.synchronize();
+  await waitUntil(() => phone.status === 'signed_out');
+  await backOffice.createTask({ workerId: worker.id });
+
+  await phone.signIn(worker.email);
+
+  expect(phone.session.notifier.banners.getState()).toEqual([]);
+});
+
 it('launches offline into the stored list with an expired token', async () => {
   const { phone, task, expireSessions } = await createFixture();
   await phone.goOffline();

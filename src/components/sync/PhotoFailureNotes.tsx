@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PhotoView } from '../../sync/tasks/taskView';
 import { FailureNote } from './FailureNote';
-import { groupItems } from './sendState';
+import { groupItems } from '../../domain/groupItems';
 
 /** One FailureNote for each distinct reason among the failed `photos`. */
 export function PhotoFailureNotes({
@@ -11,7 +11,7 @@ export function PhotoFailureNotes({
 }): ReactElement {
   return (
     <>
-      {groupItems(photos, photo => photo.blockReason).map(
+      {[...groupItems(photos, photo => photo.blockReason)].map(
         ([reason, group]) =>
           // The failed report has its own note, which covers its photos.
           reason !== null &&

@@ -42,12 +42,3 @@ export function getReasonKey(
 ): `reason.${(typeof EXPLAINED_REASONS)[number] | 'other'}` {
   return `reason.${EXPLAINED_REASONS.find(known => known === reason) ?? 'other'}`;
 }
-
-/** Groups `items` by `getKey`, in the order of each key's first item. */
-export function groupItems<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): [Key, Item[]][] {
-  const keys = [...new Set(items.map(getKey))];
-  return keys.map(key => [key, items.filter(item => getKey(item) === key)]);
-}

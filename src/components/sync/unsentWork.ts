@@ -11,7 +11,7 @@ import {
   type PendingUpload,
 } from '../../sync/queue/pendingAction';
 import type { PhotoView, ReportView } from '../../sync/tasks/taskView';
-import { groupItems } from './sendState';
+import { groupItems } from '../../domain/groupItems';
 
 export type ChangeType = Exclude<PendingAction, PendingContent>['action'];
 
@@ -48,10 +48,12 @@ export function getUnsentWork(
     upload.action === 'upload_report_photo' && upload.reportId === reportId;
 
   return {
-    changes: groupItems(
-      actions.filter(action => !isContent(action)),
-      action => action.action,
-    ).map(([type, group]) => ({
+    changes: [
+      ...groupItems(
+        actions.filter(action => !isContent(action)),
+        action => action.action,
+      ),
+    ].map(([type, group]) => ({
       type,
       count: group.length,
       isBlocked:
@@ -59,12 +61,14 @@ export function getUnsentWork(
         isListLoaded &&
         isCompletionBlocked(task, actions),
     })),
-    photoGroups: groupItems(
-      uploads.filter(
-        upload => !reports.some(({ id }) => isPartOfReport(upload, id)),
+    photoGroups: [
+      ...groupItems(
+        uploads.filter(
+          upload => !reports.some(({ id }) => isPartOfReport(upload, id)),
+        ),
+        upload => (upload.action === 'upload_photo' ? upload.kind : 'report'),
       ),
-      upload => (upload.action === 'upload_photo' ? upload.kind : 'report'),
-    ).map(([kind, group]) => [kind, group.map(createPhotoView)]),
+    ].map(([kind, group]) => [kind, group.map(createPhotoView)]),
     reports: reports.map(report => ({
       ...report,
       ...getSendStatus(report),

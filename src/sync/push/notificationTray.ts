@@ -4,12 +4,8 @@ import { createMutex } from '../concurrency';
 import { createErrorHandler } from '../errorReporting';
 import type { SessionCore } from '../sessionCore';
 import type { RecordFormat } from '../storage/recordStorage';
-import {
-  type AlertTask,
-  isAlertStale,
-  isRemoval,
-  type TaskAlert,
-} from './taskAlert';
+import { isRemovalReason } from '../tasks/taskChanges';
+import { type AlertTask, isAlertStale, type TaskAlert } from './taskAlert';
 
 const zDisplayedAlert = z.object({
   id: z.string(),
@@ -67,7 +63,7 @@ export function createNotificationTray({
         await record.update(alerts => [
           ...alerts.filter(alert => alert.id !== id),
           // The notification of a removal stays until the worker dismisses it.
-          ...(isRemoval(type) ? [] : [{ id, statusByTaskId }]),
+          ...(isRemovalReason(type) ? [] : [{ id, statusByTaskId }]),
         ]);
       }),
 

@@ -2,7 +2,7 @@ import type { Task, TaskStatus } from '../../api/generated';
 import { createFormatter, findBestLanguage } from '../../i18n';
 import type { LocalNotification } from '../../services/NotificationService';
 import type { DeviceContext } from '../deviceContext';
-import type { TaskChange } from '../tasks/taskChanges';
+import { isRemovalReason, type TaskChange } from '../tasks/taskChanges';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -18,10 +18,6 @@ export interface TaskAlert extends LocalNotification {
   type: ChangeType;
   /** Each task's status at the time of the change. */
   statusByTaskId: Record<string, TaskStatus>;
-}
-
-export function isRemoval(type: ChangeType): boolean {
-  return type === 'cancelled' || type === 'reassigned';
 }
 
 /** True once each of the alert's tasks has progressed or left the list. */
@@ -72,7 +68,9 @@ export function createTaskAlert(
       id: `batch/${type}/${task.id}`,
       title: t(`batch.${type}`, { total: tasks.length }),
       body: listPropertyNames(tasks),
-      payload: isRemoval(type) ? null : { type: 'task_batch', taskId: task.id },
+      payload: isRemovalReason(type)
+        ? null
+        : { type: 'task_batch', taskId: task.id },
     };
   }
 
@@ -87,6 +85,8 @@ export function createTaskAlert(
     title: t(`single.${type}`, { propertyName: task.property.name }),
     // Not "Tomorrow", since a notification may be read on the next day.
     body: formatWindowWithDay(task.windowStart, task.windowEnd),
-    payload: isRemoval(type) ? null : { type: payloadType, taskId: task.id },
+    payload: isRemovalReason(type)
+      ? null
+      : { type: payloadType, taskId: task.id },
   };
 }

@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { SessionCore } from '../sessionCore';
 import type { ReadonlyStore } from '../storage/recordStorage';
-import type { TaskChange } from '../tasks/taskChanges';
+import { isRemovalReason, type TaskChange } from '../tasks/taskChanges';
 import { createNotificationTray } from './notificationTray';
 import {
   type AlertTask,
   createTaskAlert,
   isAlertStale,
-  isRemoval,
   type TaskAlert,
 } from './taskAlert';
 
@@ -56,7 +55,7 @@ export function createTaskNotifier(core: SessionCore): TaskNotifier {
     }
     withdrawAlert(alert.id);
     // In the app, a removal has its own toast.
-    if (!isRemoval(alert.type)) {
+    if (!isRemovalReason(alert.type)) {
       banners.setState(alerts => [...alerts, alert], true);
     }
   }

@@ -5,6 +5,7 @@ import {
   zReportCategory,
   zTransitionAction,
 } from '../../api/generated/zod.gen';
+import { groupItems } from '../../domain/groupItems';
 
 const zBaseAction = z.object({
   /** For an upload or a report, this is also the id of the server's record. */
@@ -87,11 +88,5 @@ export function isContent(action: PendingAction): action is PendingContent {
 export function groupActionsByTask(
   actions: readonly PendingAction[],
 ): Map<string, PendingAction[]> {
-  const groups = new Map<string, PendingAction[]>();
-  for (const action of actions) {
-    const group = groups.get(action.taskId) ?? [];
-    group.push(action);
-    groups.set(action.taskId, group);
-  }
-  return groups;
+  return groupItems(actions, action => action.taskId);
 }

@@ -55,7 +55,9 @@ interface TaskCacheOptions {
   clock: ServerClock;
   crashReports: CrashReportService;
   onSaveError: (error: unknown) => void;
-  /** Not called for the first list. */
+  /** True when the worker has just entered a code, rather than reopened the app. */
+  isNewSignIn: boolean;
+  /** Not called for the first fetch after a sign-in. */
   onChanges: (changes: TaskChange[]) => void;
   /** Called again after the next fetch when it rejects. */
   saveRemoval: (removal: TaskRemoval) => Promise<void>;
@@ -67,6 +69,7 @@ export function createTaskCache({
   record,
   clock,
   crashReports,
+  isNewSignIn,
   onChanges,
   saveRemoval,
   onSaveError,
@@ -77,6 +80,7 @@ export function createTaskCache({
   // Confirmations that arrived after the fetch of `list` started. That fetch may predate them.
   let confirmations: { taskId: string; update: TaskUpdate }[] = [];
   let unsavedRemovals: TaskRemoval[] = [];
+  let isFirstFetchAfterSignIn = isNewSignIn;
   let isStopped = false;
 
   function getConfirmedTasks(): Map<string, Task> {
@@ -164,9 +168,10 @@ export function createTaskCache({
       ),
       syncedAt: clock.getTime(),
     });
-    if (changes.length > 0) {
+    if (changes.length > 0 && !isFirstFetchAfterSignIn) {
       onChanges(changes);
     }
+    isFirstFetchAfterSignIn = false;
     unsavedRemovals = [...unsavedRemovals, ...changes.filter(isRemoval)].filter(
       ({ task }) => !tasksById.has(task.id),
     );

@@ -11,8 +11,12 @@ export interface TaskChange {
 
 export type TaskRemoval = TaskChange & { type: RemovalReason };
 
+export function isRemovalReason(value: string): value is RemovalReason {
+  return value === 'cancelled' || value === 'reassigned';
+}
+
 export function isRemoval(change: TaskChange): change is TaskRemoval {
-  return change.type === 'cancelled' || change.type === 'reassigned';
+  return isRemovalReason(change.type);
 }
 
 function isSameTime(first: string, second: string): boolean {

@@ -22,14 +22,10 @@ const TRANSLATION_KEYS = new Set(
 );
 
 export async function listAxeViolations(page: Page): Promise<string[]> {
-  const builder = new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
-    .setLegacyMode();
-  // react-native-actions-sheet takes no label for its Modal. Only a browser gives that Modal a role.
-  if (await page.getByTestId('access-sheet').isVisible()) {
-    builder.disableRules('aria-dialog-name');
-  }
-  const { violations } = await builder.analyze();
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -45,6 +45,7 @@ export function AccessSheet({
   return (
     <ActionSheet
       ref={sheetRef}
+      aria-label={t('access.title')}
       onClose={onClosed}
       gestureEnabled
       animated={!isMotionReduced}

@@ -18,6 +18,9 @@ export function Spinner({
   const theme = useTheme();
   return (
     <ActivityIndicator
+      // The native ActivityIndicator ignores aria-* props.
+      accessible={label !== undefined}
+      accessibilityLabel={label}
       aria-label={label}
       aria-hidden={label === undefined}
       size={size}

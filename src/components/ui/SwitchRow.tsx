@@ -33,7 +33,8 @@ export function SwitchRow({
       onPress={() => onValueChange(!value)}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.label}
           value={value}
           onValueChange={onValueChange}
           disabled={rowProps.isDisabled}

@@ -111,13 +111,21 @@ test('refusals by the task', async ({
     app.getText('site:access.refusals.no_secret.title'),
   );
 
+  await app.refuseRequest(/\/access$/, 404, 'task_not_found');
+  await app.pressButton('site:access.checkAgain');
+  await recordState(
+    'access-removed',
+    app.getText('site:access.refusals.removed.title'),
+  );
+
+  await app.pressButton('close');
   await backOffice.insertRow('property_secrets', {
     propertyId: task.propertyId,
     accessCode: 'Gate 77412 Box WM-9931-AB#',
     wifiSsid: 'FRITZ!Box_7590_Ferienwohnung_OG2',
     wifiSecurity: 'OPEN',
   });
-  await app.pressButton('site:access.checkAgain');
+  await app.pressButton('site:openAccess');
   await app.getText('site:wifi.joined').waitFor();
   await recordState('access-hard-data', page.getByText('Gate 77412'));
 

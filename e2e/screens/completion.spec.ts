@@ -1,6 +1,6 @@
 import { getPhotoSection } from '../support/photoSteps';
 import { openTask } from '../support/site';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   createOtherTasks,
   createStartedTask,
@@ -129,4 +129,52 @@ test('offline completion', async ({
 
   await app.pressButton('back');
   await recordState('detail-failed-photo', app.getButton('tasks:send.review'));
+});
+
+test('refused completion', async ({
+  app,
+  page,
+  phone,
+  backOffice,
+  createTask,
+  recordState,
+}) => {
+  const task = await createTask({ status: 'in_progress' });
+  await backOffice.addTaskPhotos(task, 'before');
+  await backOffice.addTaskPhotos(task, 'after');
+  await phone.signIn();
+  await openTask(page, task.id);
+  await app.pressButton('tasks:detail.reportProblem');
+  await page.getByRole('radio').first().click();
+  await app.pressButton('back');
+  await recordState('detail-report-draft', app.getText('tasks:send.heldBack'));
+
+  await app.pressButton('tasks:action.complete');
+  await app.getText('tasks:confirm.ready').waitFor();
+  await recordState('confirm-report-draft', app.getText('tasks:send.heldBack'));
+
+  await phone.setDeviceState({ network: 'airplane' });
+  await app.pressButton('tasks:confirm.submit');
+  await app.getText('tasks:completed.title').waitFor();
+  await backOffice.runQuery(
+    "DELETE FROM task_photos WHERE task_id = $1 AND kind = 'after'",
+    [task.id],
+  );
+  await phone.setDeviceState({ network: 'online' });
+  await app.dismissToast();
+  await recordState(
+    'completed-refused',
+    app.getText('tasks:completed.refused.title'),
+  );
+
+  await backOffice.addTaskPhotos(task, 'after');
+  await app.pressButton('tasks:completed.refused.action');
+  await app.pressButton('tasks:action.complete');
+  await app.pressButton('tasks:confirm.submit');
+  await app.getButton('tasks:completed.showTasks').click({ trial: true });
+  await recordState(
+    'completed-report-draft',
+    app.getText('tasks:send.heldBack'),
+  );
+  await expect(app.getText('tasks:completed.sent')).toBeHidden();
 });

@@ -5,19 +5,22 @@ import { getCompletionOutcome } from '../../domain/completionOutcome';
 import { getTimeSpentMs } from '../../domain/taskTimes';
 import { useClockValue } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasReportDraft } from '../../hooks/useHasReportDraft';
 import type { TaskView } from '../../sync/tasks/taskView';
 import { Banner, ListGroup, ListRow } from '../ui';
 import { FailedItemsBanner } from './FailedItemsBanner';
+import { ReportProblemRow } from './ReportProblemRow';
 
 function SendStatusBanner({ task }: { task: TaskView }): ReactElement {
   const { t } = useTranslation('tasks');
+  const hasReportDraft = useHasReportDraft(task.id);
   switch (getCompletionOutcome(task)) {
     case 'sent':
       return (
         <Banner
           icon="cloud-check-outline"
           tone="success"
-          message={t('completed.sent')}
+          message={hasReportDraft ? t('status.completed') : t('completed.sent')}
         />
       );
     case 'unsent':
@@ -48,6 +51,7 @@ export function CompletionSummary({ task }: { task: TaskView }): ReactElement {
   const { t } = useTranslation(['tasks', 'checklist', 'common']);
   const { formatDuration } = useFormatter();
   const timeSpentMs = useClockValue(now => getTimeSpentMs(task, now));
+  const hasReportDraft = useHasReportDraft(task.id);
   const progress = getChecklistProgress(task.checklist);
 
   return (
@@ -76,6 +80,7 @@ export function CompletionSummary({ task }: { task: TaskView }): ReactElement {
             valueColor="text"
           />
         )}
+        {hasReportDraft && <ReportProblemRow taskId={task.id} />}
       </ListGroup>
     </>
   );

@@ -6,11 +6,13 @@ import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { DeviceCalendar } from '../../services/CalendarService';
 import { selectCalendar } from '../../sync/site/calendarEvents';
+import { useTheme } from '../../theme';
 import { ListRow, OptionSheet } from '../ui';
 
 /** Shows the calendar that receives events. Only a press asks for permission. */
 export function CalendarChoiceRow(): ReactElement {
   const { t } = useTranslation('site');
+  const { isExtraCompact } = useTheme();
   const { calendar, crashReports } = useServices();
   const { preferences, updatePreferences } = usePreferences();
   const showCalendarToast = useCalendarToast();
@@ -56,7 +58,7 @@ export function CalendarChoiceRow(): ReactElement {
   return (
     <>
       <ListRow
-        icon="calendar"
+        icon={isExtraCompact ? undefined : 'calendar'}
         label={t('calendar.title')}
         value={selected ? getTitle(selected) : t('calendar.choose')}
         isBusy={isBusy}

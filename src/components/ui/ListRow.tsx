@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Divider } from './Divider';
 import type { ForegroundColor } from './foregroundColor';
 import { Icon, type IconName } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
@@ -53,9 +54,16 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isValueInline = (value?.length ?? 0) <= MAX_INLINE_VALUE_LENGTH;
+  // A checklist item can be taller than the screen, so its box stays on the first line.
+  const isCheckbox = accessibilityProps.role === 'checkbox';
   const content = (
-    <>
-      {icon && <Icon name={icon} color={iconColor} />}
+    <View style={styles.columns}>
+      {icon &&
+        (isCheckbox ? (
+          <LeadingIcon textVariant="body" name={icon} color={iconColor} />
+        ) : (
+          <Icon name={icon} color={iconColor} />
+        ))}
       <View style={styles.texts}>
         <View style={[styles.labelAndValue, !isValueInline && styles.wrapping]}>
           <AppText
@@ -84,7 +92,7 @@ export function ListRow({
       {!isBusy && hasChevron && (
         <Icon name="chevron-right" size="md" color="textMuted" />
       )}
-    </>
+    </View>
   );
   return (
     <View>
@@ -116,12 +124,11 @@ const useStyles = createStyleHook(({ spacing, sizes, opacities }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.row,
     paddingVertical: spacing.md,
   },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   labelAndValue: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { ModalSheet, type ModalSheetProps } from './ModalSheet';
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -18,24 +18,29 @@ export function SheetHeader({
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isExtraCompact } = useTheme();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="small" color="textMuted">
+      {subtitle}
+    </AppText>
+  );
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="small" color="textMuted">
-            {subtitle}
+    <View>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title">
+            {title}
           </AppText>
-        )}
+          {!isExtraCompact && subtitleText}
+        </View>
+        <IconButton
+          icon="close"
+          variant="filled"
+          label={t('close')}
+          onPress={onClose}
+        />
       </View>
-      <IconButton
-        icon="close"
-        variant="filled"
-        label={t('close')}
-        onPress={onClose}
-      />
+      {isExtraCompact && subtitleText}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useTheme } from '../../theme';
 import { LanguagePicker } from './LanguagePicker';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
@@ -43,6 +44,7 @@ function SyncRow({ unsentCount }: { unsentCount: number }): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const { isExtraCompact } = useTheme();
   const { worker, queue, services } = useSession();
   const unsentCount = useStore(queue, state => state.actions.length);
   return (
@@ -53,7 +55,7 @@ export function SettingsScreen(): ReactElement {
         <LanguagePicker
           renderTrigger={(languageName, openPicker) => (
             <ListRow
-              icon="translate"
+              icon={isExtraCompact ? undefined : 'translate'}
               label={t('language')}
               value={languageName}
               hasChevron

@@ -101,7 +101,7 @@ export function CompleteTaskScreen(): ReactElement {
 
 const useStyles = createStyleHook(({ spacing, isCompact }) => ({
   message: {
-    paddingTop: isCompact ? 0 : spacing.xl,
+    paddingTop: isCompact ? spacing.sm : spacing.xl,
     paddingBottom: spacing.sm,
   },
   notes: { gap: spacing.sm, padding: spacing.xs },

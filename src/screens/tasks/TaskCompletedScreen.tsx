@@ -105,6 +105,6 @@ export function TaskCompletedScreen(): ReactElement {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  content: { justifyContent: 'center' },
+  content: { justifyContent: 'center', paddingTop: spacing.lg },
   titles: { gap: spacing.xs, marginVertical: spacing.sm },
 }));

@@ -41,6 +41,9 @@ export function TaskListScreen({ tab }: { tab: TaskTab }): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlatList<TaskView>>(null);
   useScrollToTop(listRef);
+  // An empty list shows the history error in its own area.
+  const hasHistoryFooter =
+    history !== null && (tasks.length > 0 || !history.isError);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -76,6 +79,15 @@ export function TaskListScreen({ tab }: { tab: TaskTab }): ReactElement {
   }
 
   function renderEmptyList(): ReactElement | null {
+    if (history?.isError) {
+      return (
+        <UnreachableMessage
+          title={t('unreachable.history')}
+          onRetry={() => void history.refetch()}
+          isRetrying={history.isFetching}
+        />
+      );
+    }
     if (isLoaded) {
       // Until the history has loaded, older completed tasks may exist.
       return history && !history.isSuccess ? null : <EmptyTaskList tab={tab} />;
@@ -110,7 +122,9 @@ export function TaskListScreen({ tab }: { tab: TaskTab }): ReactElement {
         contentContainerStyle={styles.content}
         ListHeaderComponent={isLoaded ? <TaskListNotices tab={tab} /> : null}
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={history && <HistoryFooter history={history} />}
+        ListFooterComponent={
+          hasHistoryFooter ? <HistoryFooter history={history} /> : null
+        }
         ListFooterComponentStyle={styles.cell}
         refreshControl={
           <RefreshControl

@@ -73,7 +73,7 @@ export const tasks = {
     ready: 'Alles bereit',
     missing_one: 'Eine Sache fehlt noch',
     missing_other: '{{count}} Sachen fehlen noch',
-    started: '{{name}} · Start {{time}}',
+    started: '{{name}} · Start\u00a0{{time}}',
     before: 'Mindestens 1 Vorher-Foto',
     after: 'Mindestens 1 Nachher-Foto',
     requiredItems: 'Pflichtpunkte',

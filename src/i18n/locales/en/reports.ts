@@ -31,7 +31,7 @@ export const reports = {
     },
     offline: {
       title: 'Saved, not sent yet',
-      message: "Your report is sent as soon as you're back online.",
+      message: "Your report will be sent as soon as you're back online.",
     },
     failed: {
       title: 'Not everything was sent',

@@ -54,13 +54,13 @@ export const sync = {
     task_completed: 'The task is already completed and takes no more photos.',
     report_failed: 'The report has to be sent first.',
     file_missing:
-      'The picture is no longer on this phone. Delete it and take a new one.',
+      'The photo is no longer on this phone. Delete it and take a new one.',
     photo_limit_reached:
       'The photo limit is reached. Delete another photo, then retry.',
-    photo_empty: 'The picture is empty. Delete it and take a new one.',
+    photo_empty: 'The photo is empty. Delete it and take a new one.',
     photo_invalid:
       'The picture is damaged. Retry, or delete it and take a new one.',
-    photo_too_large: 'The picture is too large. Delete it and take a new one.',
+    photo_too_large: 'The photo is too large. Delete it and take a new one.',
     request_too_large: 'It is too large to send.',
     task_not_found: "The task can't be found. Tell your coordinator directly.",
     wrong_task_status:

@@ -73,7 +73,7 @@ export const tasks = {
     ready: 'Ready to complete',
     missing_one: 'One thing left',
     missing_other: '{{count}} things left',
-    started: '{{name}} · started {{time}}',
+    started: '{{name}} · started\u00a0{{time}}',
     before: 'At least 1 before photo',
     after: 'At least 1 after photo',
     requiredItems: 'Required checklist items',

@@ -73,7 +73,7 @@ export const tasks = {
     ready: 'Todo listo',
     missing_one: 'Falta una cosa',
     missing_other: 'Faltan {{count}} cosas',
-    started: '{{name}} · inicio {{time}}',
+    started: '{{name}} · inicio\u00a0{{time}}',
     before: 'Al menos 1 foto de antes',
     after: 'Al menos 1 foto de después',
     requiredItems: 'Puntos obligatorios',

@@ -74,7 +74,7 @@ export const tasks = {
     ready: 'Tout est prêt',
     missing_one: 'Encore une chose',
     missing_other: 'Encore {{count}} choses',
-    started: '{{name}} · début {{time}}',
+    started: '{{name}} · début\u00a0{{time}}',
     before: 'Au moins 1 photo «\u00A0avant\u00A0»',
     after: 'Au moins 1 photo «\u00A0après\u00A0»',
     requiredItems: 'Points obligatoires',

@@ -73,7 +73,7 @@ export const tasks = {
     ready: 'È tutto pronto',
     missing_one: 'Manca una cosa',
     missing_other: 'Mancano {{count}} cose',
-    started: '{{name}} · inizio {{time}}',
+    started: '{{name}} · inizio\u00a0{{time}}',
     before: 'Almeno 1 foto del prima',
     after: 'Almeno 1 foto del dopo',
     requiredItems: 'Voci obbligatorie',

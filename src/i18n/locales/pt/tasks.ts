@@ -73,7 +73,7 @@ export const tasks = {
     ready: 'Tudo pronto',
     missing_one: 'Falta uma coisa',
     missing_other: 'Faltam {{count}} coisas',
-    started: '{{name}} · início {{time}}',
+    started: '{{name}} · início\u00a0{{time}}',
     before: 'Pelo menos 1 foto de antes',
     after: 'Pelo menos 1 foto de depois',
     requiredItems: 'Itens obrigatórios',

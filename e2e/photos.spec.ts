@@ -88,7 +88,7 @@ test('an unreadable file is reported, and the rest of the selection is added', a
     filePaths,
   );
 
-  await expect(page.getByText("A picture couldn't be read")).toBeVisible();
+  await expect(page.getByText("A photo couldn't be read")).toBeVisible();
   await expect(getThumbnails(page, 'after')).toHaveCount(1);
 });
 

@@ -50,7 +50,7 @@ test('settings', async ({
   allowedErrors.push(/was quarantined/);
   await phone.openApp();
   await app.pressButton('settings');
-  await app.pressButton('settings:everythingSent');
+  await app.pressButton('sync:title');
   await recordState('sync-unreadable', app.getText('sync:unreadableWork'));
 });
 

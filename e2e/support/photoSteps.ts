@@ -37,5 +37,5 @@ export async function takePhotos(
 /** From the task list. */
 export async function openSyncStatus(page: Page): Promise<void> {
   await getButton(page, 'Settings').click();
-  await getButton(page, /still to send|Everything is sent/).click();
+  await getButton(page, /still to send|Everything is sent|Sync status/).click();
 }

@@ -114,7 +114,7 @@ const useStyles = createStyleHook(
     badge: {
       position: 'absolute',
       top: -spacing.xs,
-      left: spacing.xxl + spacing.xs,
+      left: spacing.xxl + (fontScale > 1 ? spacing.md : spacing.xs),
       minWidth:
         spacing.lg * Math.min(fontScale, MAX_FONT_SCALE) + borderWidths.thick,
       paddingHorizontal: spacing.xs,

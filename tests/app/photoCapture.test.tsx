@@ -155,7 +155,7 @@ describe('upload state', () => {
 
     await takePhoto();
 
-    expect(await screen.findByText(/The picture is damaged/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The photo is damaged/)).toBeOnTheScreen();
   });
 
   it.each(['Retry', 'Before photo 1, Failed · Retry'])(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../support/interactions';
 import {
   cancelAllTasks,
@@ -116,5 +116,18 @@ it('does not claim that everything is sent when stored work was unreadable', asy
   await openSyncStatus();
 
   expect(await screen.findByText(/couldn't be read/)).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is sent')).toBeNull();
+});
+
+it('does not claim that everything is sent while a report draft remains', async () => {
+  const task = createTask({ status: 'accepted' });
+  const app = await renderApp({ tasks: [task] });
+  await act(() =>
+    app.session.drafts.saveFields(task.id, { category: 'damage' }),
+  );
+
+  await openSyncStatus();
+
+  expect(await screen.findByText('Nothing else to send')).toBeOnTheScreen();
   expect(screen.queryByText('Everything is sent')).toBeNull();
 });

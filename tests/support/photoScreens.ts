@@ -70,5 +70,5 @@ export async function cancelAllTasks({
 /** From the task list. */
 export async function openSyncStatus(): Promise<void> {
   await pressButton('Settings');
-  await pressButton(/still to send|Everything is sent/);
+  await pressButton(/still to send|Everything is sent|Sync status/);
 }

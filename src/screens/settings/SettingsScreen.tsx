@@ -12,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasUnqueuedWork } from '../../hooks/useHasUnqueuedWork';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useTheme } from '../../theme';
 import { LanguagePicker } from './LanguagePicker';
@@ -19,11 +20,12 @@ import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 
 function SyncRow({ unsentCount }: { unsentCount: number }): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'sync']);
   const { formatTimestamp } = useFormatter();
   const navigation = useAppNavigation();
   const { cache, clock } = useSession();
   const syncedAt = useStore(cache, state => state.syncedAt);
+  const hasUnqueuedWork = useHasUnqueuedWork();
   const openSyncStatus = (): void => navigation.navigate('SyncStatus');
   return unsentCount > 0 ? (
     <ListRow
@@ -34,8 +36,8 @@ function SyncRow({ unsentCount }: { unsentCount: number }): ReactElement {
     />
   ) : (
     <ListRow
-      icon="cloud-check-outline"
-      label={t('everythingSent')}
+      icon={hasUnqueuedWork ? 'cloud-alert' : 'cloud-check-outline'}
+      label={hasUnqueuedWork ? t('sync:title') : t('everythingSent')}
       value={syncedAt ? formatTimestamp(syncedAt, clock.getTime()) : undefined}
       onPress={openSyncStatus}
     />

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,22 +7,12 @@ import { UnsentTaskCard } from '../../components/sync/UnsentTaskCard';
 import { Banner, Button, Screen, StateMessage } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasUnqueuedWork } from '../../hooks/useHasUnqueuedWork';
+import { useHasUnreadableWork } from '../../hooks/useHasUnreadableWork';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useQueueCommands } from '../../hooks/useQueueCommands';
 import { useToast } from '../../hooks/useToast';
 import { groupActionsByTask, isContent } from '../../sync/queue/pendingAction';
-import { QUEUE_FORMAT } from '../../sync/queue/pendingQueue';
-
-function useHasUnreadableWork(): boolean {
-  const { records, worker } = useSession();
-  const { data } = useQuery({
-    queryKey: ['quarantinedQueue'],
-    queryFn: () =>
-      records.getRecord(QUEUE_FORMAT, worker.id).readQuarantinedValues(),
-    select: values => values.length > 0,
-  });
-  return data ?? false;
-}
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation('sync');
@@ -34,6 +24,7 @@ export function SyncStatusScreen(): ReactElement {
   const { retryActions } = useQueueCommands();
   const isOffline = useIsOffline();
   const hasUnreadableWork = useHasUnreadableWork();
+  const hasUnqueuedWork = useHasUnqueuedWork();
   const synchronization = useMutation({
     mutationFn: synchronize,
     networkMode: 'always',
@@ -74,11 +65,15 @@ export function SyncStatusScreen(): ReactElement {
       {isOffline && !isEmpty && (
         <Banner icon="cloud-off-outline" message={t('offline')} />
       )}
+      {[...groupActionsByTask(actions)].map(([taskId, taskActions]) => (
+        <UnsentTaskCard key={taskId} taskId={taskId} actions={taskActions} />
+      ))}
+      <DraftList />
       {isEmpty && (
         <StateMessage
           icon="cloud-check-outline"
-          tone={hasUnreadableWork ? 'neutral' : 'success'}
-          title={hasUnreadableWork ? t('nothingElse') : t('everythingSent')}
+          tone={hasUnqueuedWork ? 'neutral' : 'success'}
+          title={hasUnqueuedWork ? t('nothingElse') : t('everythingSent')}
           titleVariant="title"
           message={
             syncedAt === null
@@ -90,10 +85,6 @@ export function SyncStatusScreen(): ReactElement {
           isFullHeight
         />
       )}
-      {[...groupActionsByTask(actions)].map(([taskId, taskActions]) => (
-        <UnsentTaskCard key={taskId} taskId={taskId} actions={taskActions} />
-      ))}
-      <DraftList />
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export const photos = {
     storage_full:
       "Your phone is full, so a photo wasn't saved. Free up space and try again.",
     unreadable_image:
-      "A picture couldn't be read and wasn't added. Try another one.",
+      "A photo couldn't be read and wasn't added. Try another one.",
     limit_reached: "Photos over the limit weren't added.",
   },
 };

@@ -59,7 +59,7 @@ export const sync = {
       'The photo limit is reached. Delete another photo, then retry.',
     photo_empty: 'The photo is empty. Delete it and take a new one.',
     photo_invalid:
-      'The picture is damaged. Retry, or delete it and take a new one.',
+      'The photo is damaged. Retry, or delete it and take a new one.',
     photo_too_large: 'The photo is too large. Delete it and take a new one.',
     request_too_large: 'It is too large to send.',
     task_not_found: "The task can't be found. Tell your coordinator directly.",

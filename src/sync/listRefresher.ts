@@ -31,6 +31,7 @@ export function createListRefresher({
   const connection = createStore<ConnectionState>(() => ({ isOffline: false }));
   const backoff = createBackoff();
   let hasFailed = false;
+  let offlineSignalCount = 0;
   let isStopped = false;
 
   function setReachable(isReachable: boolean): void {
@@ -41,11 +42,13 @@ export function createListRefresher({
       connection.setState({ isOffline: !isReachable });
     }
     if (!isReachable) {
+      offlineSignalCount += 1;
       backoff.scheduleRetry(() => void refresh());
     }
   }
 
   async function refresh(): Promise<void> {
+    const initialSignalCount = offlineSignalCount;
     try {
       await refreshList();
     } catch (error) {
@@ -56,7 +59,8 @@ export function createListRefresher({
     }
     const isRecovery = hasFailed;
     hasFailed = false;
-    if (!connection.getState().isOffline) {
+    // A response can arrive just after the network was lost, so a later signal keeps its retry.
+    if (offlineSignalCount === initialSignalCount) {
       backoff.reset();
     }
     if (!isStopped) {
